@@ -1,0 +1,61 @@
+import { index, pgEnum, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { LIMITS } from '../../limits.ts';
+import { userIdColumn, users } from './accounts.ts';
+import { checkLength, creationTimeColumn } from './columns.ts';
+import { profileType } from './profiles.ts';
+
+export const reportReason = pgEnum('report_reason', [
+  'sexual',
+  'violence',
+  'hate',
+  'copyright',
+  'not_anime',
+  'spam',
+  'other',
+]);
+export const moderationAction = pgEnum('moderation_action', ['restore', 'remove']);
+
+// Decisions and reports outlive their episode, so episodeId is not a foreign key.
+export const moderationDecisions = pgTable('moderation_decisions', {
+  id: uuid().primaryKey().defaultRandom(),
+  episodeId: uuid().notNull(),
+  moderatorId: uuid().references(() => users.id, { onDelete: 'set null' }),
+  action: moderationAction().notNull(),
+  createdAt: creationTimeColumn(),
+});
+
+export const reports = pgTable(
+  'reports',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    episodeId: uuid().notNull(),
+    /** A user id or, for a signed-out reporter, an HMAC of the IP address. */
+    reporterKey: text().notNull(),
+    reason: reportReason().notNull(),
+    note: text().notNull().default(''),
+    episodeTitle: text().notNull(),
+    seriesTitle: text().notNull(),
+    ownerName: text().notNull(),
+    /** Null while the report is open. */
+    decisionId: uuid().references(() => moderationDecisions.id),
+    createdAt: creationTimeColumn(),
+  },
+  (table) => [
+    unique('reports_once_per_reporter').on(table.episodeId, table.reporterKey),
+    checkLength('reports_note_length', table.note, LIMITS.reportNote),
+  ],
+);
+
+export const blocks = pgTable(
+  'blocks',
+  {
+    userId: userIdColumn(),
+    targetType: profileType().notNull(),
+    targetId: uuid().notNull(),
+    createdAt: creationTimeColumn(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.userId, table.targetId] }),
+    index('blocks_target').on(table.targetId),
+  ],
+);
