@@ -9,7 +9,9 @@ export default defineConfig(
   {
     files: ['{src,dev,scripts,benchmarks}/**/*.ts'],
     extends: [typescriptEslint.configs.recommendedTypeChecked],
-    languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname } },
+    languageOptions: {
+      parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname },
+    },
   },
   {
     files: ['src/**/*.ts'],

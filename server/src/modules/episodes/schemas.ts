@@ -1,0 +1,51 @@
+import { z } from 'zod';
+import { episodeStatus, episodeVisibility, moderationState } from '../../db/schema/index.ts';
+import { idSchema, timestampSchema } from '../../http/field-schemas.ts';
+import { imageSchema } from '../media/schemas.ts';
+import { seriesSummarySchema } from '../series/series-summary-schema.ts';
+import { failureReasonSchema } from '../uploads/failure-reason-schema.ts';
+
+export const episodeParamsSchema = z.object({ episodeId: idSchema });
+
+export const visibilitySchema = z.enum(episodeVisibility.enumValues);
+
+const episodeReferenceSchema = z
+  .object({ id: idSchema, number: z.int() })
+  .meta({ id: 'EpisodeReference' });
+
+export const episodeSchema = z
+  .object({
+    id: idSchema,
+    seriesId: idSchema,
+    number: z.int(),
+    title: z.string(),
+    status: z.enum(episodeStatus.enumValues),
+    visibility: visibilitySchema,
+    moderationState: z.enum(moderationState.enumValues),
+    failureReason: failureReasonSchema.nullable(),
+    videoUrl: z.string().nullable(),
+    dataSaverVideoUrl: z.string().nullable(),
+    poster: imageSchema.nullable(),
+    width: z.int().nullable(),
+    height: z.int().nullable(),
+    durationSec: z.int().nullable(),
+    subtitleLanguages: z.array(z.string()),
+    likeCount: z.int(),
+    isLiked: z.boolean(),
+    progress: z.object({ positionSec: z.int(), isCompleted: z.boolean() }).nullable(),
+    nextEpisode: episodeReferenceSchema.nullable(),
+    startEpisode: episodeReferenceSchema
+      .nullable()
+      .describe(
+        'The first episode, if this is a later one and the viewer has not started the series',
+      ),
+    scheduledAt: timestampSchema.nullable(),
+    publishedAt: timestampSchema.nullable(),
+  })
+  .meta({ id: 'Episode' });
+export type Episode = z.infer<typeof episodeSchema>;
+
+export const feedItemSchema = episodeSchema
+  .extend({ series: seriesSummarySchema })
+  .meta({ id: 'FeedItem' });
+export type FeedItem = z.infer<typeof feedItemSchema>;

@@ -1,0 +1,3 @@
+import type { Job } from '../../adapters/job.ts';
+
+export const jobs: Job[] = [];
