@@ -1,5 +1,5 @@
 import type { Logger } from 'pino';
-import { createDiskStorage } from './adapters/disk-storage.ts';
+import { createMediaStorage } from './adapters/create-media-storage.ts';
 import { createJobQueue, type JobQueue } from './adapters/job-queue.ts';
 import { createSmtpMailer, type Mailer } from './adapters/mailer.ts';
 import type { MediaStorage } from './adapters/media-storage.ts';
@@ -27,7 +27,7 @@ export function createDependencies(
     db,
     jobQueue: createJobQueue(db, logger),
     mailer: createSmtpMailer(config),
-    storage: createDiskStorage(config.MEDIA_DIRECTORY),
+    storage: createMediaStorage(config),
   };
 }
 
