@@ -309,6 +309,8 @@ CREATE INDEX "episodes_series_newest" ON "episodes" USING btree ("series_id","pu
 CREATE INDEX "episodes_recent_likes" ON "episodes" USING btree ("recent_like_count","published_at","id") WHERE "episodes"."is_public";--> statement-breakpoint
 CREATE INDEX "episodes_scheduled" ON "episodes" USING btree ("scheduled_at") WHERE "episodes"."scheduled_at" is not null;--> statement-breakpoint
 CREATE INDEX "blocks_target" ON "blocks" USING btree ("target_id");--> statement-breakpoint
+CREATE INDEX "reports_open" ON "reports" USING btree ("episode_id","created_at") WHERE "reports"."decision_id" is null;--> statement-breakpoint
+CREATE INDEX "reports_reporter" ON "reports" USING btree ("reporter_key");--> statement-breakpoint
 CREATE INDEX "notifications_user_newest" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_unread" ON "notifications" USING btree ("user_id") WHERE not "notifications"."read";--> statement-breakpoint
 CREATE INDEX "creator_profiles_search" ON "creator_profiles" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, pgEnum, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { LIMITS } from '../../limits.ts';
 import { userIdColumn, users } from './accounts.ts';
@@ -43,6 +44,10 @@ export const reports = pgTable(
   (table) => [
     unique('reports_once_per_reporter').on(table.episodeId, table.reporterKey),
     checkLength('reports_note_length', table.note, LIMITS.reportNote),
+    index('reports_open')
+      .on(table.episodeId, table.createdAt)
+      .where(sql`${table.decisionId} is null`),
+    index('reports_reporter').on(table.reporterKey),
   ],
 );
 
