@@ -210,10 +210,29 @@ CREATE TABLE "likes" (
 	CONSTRAINT "likes_target_type" CHECK ("likes"."target_type" <> 'series')
 );
 --> statement-breakpoint
+CREATE TABLE "feed_rankings" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid,
+	"pages" jsonb NOT NULL,
+	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "preferences" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"tag_weights" jsonb NOT NULL,
 	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "reranker_models" (
+	"trained_at" timestamp (3) with time zone PRIMARY KEY DEFAULT now() NOT NULL,
+	"coefficients" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "series_statistics" (
+	"series_id" uuid PRIMARY KEY NOT NULL,
+	"trending_count" integer NOT NULL,
+	"neighbor_ids" uuid[] NOT NULL,
+	"similarities" real[] NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "credits" (
@@ -295,6 +314,7 @@ ALTER TABLE "productions" ADD CONSTRAINT "productions_owner_id_creator_profiles_
 ALTER TABLE "favorites" ADD CONSTRAINT "favorites_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follows" ADD CONSTRAINT "follows_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "likes" ADD CONSTRAINT "likes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "feed_rankings" ADD CONSTRAINT "feed_rankings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "preferences" ADD CONSTRAINT "preferences_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "credits" ADD CONSTRAINT "credits_series_id_series_id_fk" FOREIGN KEY ("series_id") REFERENCES "public"."series"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "credits" ADD CONSTRAINT "credits_creator_id_creator_profiles_user_id_fk" FOREIGN KEY ("creator_id") REFERENCES "public"."creator_profiles"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -324,6 +344,7 @@ CREATE INDEX "follows_target" ON "follows" USING btree ("target_id","created_at"
 CREATE INDEX "likes_user_newest" ON "likes" USING btree ("user_id","created_at","target_id");--> statement-breakpoint
 CREATE INDEX "likes_target" ON "likes" USING btree ("target_id","created_at");--> statement-breakpoint
 CREATE INDEX "likes_recent" ON "likes" USING btree ("created_at") WHERE "likes"."is_recent";--> statement-breakpoint
+CREATE INDEX "feed_rankings_user" ON "feed_rankings" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "credits_series" ON "credits" USING btree ("series_id");--> statement-breakpoint
 CREATE INDEX "credits_creator" ON "credits" USING btree ("creator_id");--> statement-breakpoint
 CREATE INDEX "series_owner" ON "series" USING btree ("owner_id","created_at");--> statement-breakpoint

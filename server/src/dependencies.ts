@@ -6,6 +6,7 @@ import type { MediaStorage } from './adapters/media-storage.ts';
 import type { Config } from './config.ts';
 import { connectDatabase, type Database } from './db/client.ts';
 import { createLogger } from './logger.ts';
+import { createModelReranker, type Reranker } from './modules/recommendations/reranker.ts';
 
 export interface Dependencies {
   config: Config;
@@ -14,6 +15,7 @@ export interface Dependencies {
   jobQueue: JobQueue;
   mailer: Mailer;
   storage: MediaStorage;
+  reranker: Reranker;
 }
 
 export function createDependencies(
@@ -28,6 +30,7 @@ export function createDependencies(
     jobQueue: createJobQueue(db, logger),
     mailer: createSmtpMailer(config),
     storage: createMediaStorage(config),
+    reranker: createModelReranker(db),
   };
 }
 
