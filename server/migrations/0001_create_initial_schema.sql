@@ -348,6 +348,8 @@ CREATE INDEX "feed_rankings_user" ON "feed_rankings" USING btree ("user_id");-->
 CREATE INDEX "credits_series" ON "credits" USING btree ("series_id");--> statement-breakpoint
 CREATE INDEX "credits_creator" ON "credits" USING btree ("creator_id");--> statement-breakpoint
 CREATE INDEX "series_owner" ON "series" USING btree ("owner_id","created_at");--> statement-breakpoint
+CREATE INDEX "series_owner_creator" ON "series" USING btree ("owner_creator_id");--> statement-breakpoint
+CREATE INDEX "series_owner_production" ON "series" USING btree ("owner_production_id");--> statement-breakpoint
 CREATE INDEX "series_search" ON "series" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "series_search_tags" ON "series" USING gin ("search_tags");--> statement-breakpoint
 CREATE INDEX "watch_events_user" ON "watch_events" USING btree ("user_id","at");--> statement-breakpoint

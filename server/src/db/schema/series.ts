@@ -64,6 +64,9 @@ export const series = pgTable(
     ),
     check('series_draft_is_empty', sql`${table.status} = 'published' or ${table.episodeCount} = 0`),
     index('series_owner').on(table.ownerId, table.createdAt),
+    // Deleting a creator or a production checks these foreign keys.
+    index('series_owner_creator').on(table.ownerCreatorId),
+    index('series_owner_production').on(table.ownerProductionId),
     index('series_search').using('gin', table.searchText.op('gin_trgm_ops')),
     index('series_search_tags').using('gin', table.searchTags),
   ],

@@ -17,3 +17,19 @@ export const profileSummarySchema = z
   })
   .meta({ id: 'ProfileSummary' });
 export type ProfileSummary = z.infer<typeof profileSummarySchema>;
+
+export const profileReferenceSchema = z.object({ type: profileTypeSchema, id: idSchema });
+export type ProfileReference = z.infer<typeof profileReferenceSchema>;
+
+export const profileSchema = profileSummarySchema
+  .extend({
+    bio: z.string(),
+    likeCount: z.int(),
+    favoriteCount: z.int(),
+    seriesCount: z.int().describe('Counts public series only'),
+    isLiked: z.boolean(),
+    isFavorited: z.boolean(),
+    isBlocked: z.boolean(),
+  })
+  .meta({ id: 'Profile' });
+export type Profile = z.infer<typeof profileSchema>;
