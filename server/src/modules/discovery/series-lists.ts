@@ -1,0 +1,81 @@
+import { and, arrayContains, desc, eq, gt, sql } from 'drizzle-orm';
+import { z } from 'zod';
+import type { Database } from '../../db/client.ts';
+import { episodes, series } from '../../db/schema/index.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { idSchema } from '../../http/field-schemas.ts';
+import {
+  createPage,
+  createTimeKeyset,
+  decodeCursor,
+  PAGE_SIZE,
+  type Page,
+} from '../../http/pagination.ts';
+import { normalizeSearchText } from '../../text.ts';
+import { loadSeriesSummaries } from '../series/load-series-summaries.ts';
+import { isSeriesListed } from '../series/series-access.ts';
+import type { SeriesSummary } from '../series/series-summary-schema.ts';
+
+/** Only the most liked episodes count, which makes the cost independent of the catalog's size. */
+const TRENDING_EPISODE_COUNT = 200;
+
+const trendingPositionSchema = z.tuple([z.int32(), idSchema]);
+
+export interface SeriesRow {
+  id: string;
+  tags: string[];
+}
+
+/** Series by the likes that their episodes got in the last 7 days. */
+export async function findTrendingSeries(
+  db: Database,
+  viewerId: string | null,
+  { cursor }: { cursor?: string } = {},
+): Promise<Page<SeriesRow>> {
+  const position = decodeCursor(cursor, trendingPositionSchema);
+  const topEpisodes = db
+    .select({ seriesId: episodes.seriesId, recentLikeCount: episodes.recentLikeCount })
+    .from(episodes)
+    .where(and(episodes.isPublic, gt(episodes.recentLikeCount, 0)))
+    .orderBy(desc(episodes.recentLikeCount), desc(episodes.publishedAt), desc(episodes.id))
+    .limit(TRENDING_EPISODE_COUNT)
+    .as('top_episodes');
+  const score = sql<number>`sum(${topEpisodes.recentLikeCount})::int`;
+  const rows = await db
+    .select({ id: series.id, tags: series.tags, score })
+    .from(topEpisodes)
+    .innerJoin(series, eq(series.id, topEpisodes.seriesId))
+    .where(isSeriesListed(viewerId))
+    .groupBy(series.id)
+    .having(position && sql`(${score}, ${series.id}) < (${position[0]}, ${position[1]})`)
+    .orderBy(desc(score), desc(series.id))
+    .limit(PAGE_SIZE + 1);
+  return createPage(rows, PAGE_SIZE, (row) => [row.score, row.id]);
+}
+
+/** Series by the release time of their latest episode, optionally only those with `tag`. */
+export async function findNewestSeries(
+  db: Database,
+  viewerId: string | null,
+  { cursor, tag }: { cursor?: string; tag?: string } = {},
+): Promise<Page<SeriesRow>> {
+  const columns = { id: series.id, tags: series.tags, time: series.latestPublishedAt };
+  const keyset = createTimeKeyset(columns, cursor);
+  const hasTag = tag ? arrayContains(series.searchTags, [normalizeSearchText(tag)]) : undefined;
+  const rows = await db
+    .select(columns)
+    .from(series)
+    .where(and(isSeriesListed(viewerId), hasTag, keyset.condition))
+    .orderBy(...keyset.order)
+    .limit(keyset.limit);
+  return keyset.createPage(rows);
+}
+
+export async function loadSeriesPage(
+  dependencies: Dependencies,
+  viewerId: string | null,
+  { items, nextCursor }: Page<SeriesRow>,
+): Promise<Page<SeriesSummary>> {
+  const ids = items.map(({ id }) => id);
+  return { items: await loadSeriesSummaries(dependencies, viewerId, ids), nextCursor };
+}
