@@ -4,6 +4,7 @@ import { blocks, notifications, productionMembers, productions } from '../../db/
 import type { Dependencies } from '../../dependencies.ts';
 import { createNotFoundError, HttpError } from '../../http/errors.ts';
 import { loadProfileSummaries } from '../profiles/load-profile-summaries.ts';
+import { removeReaction } from '../reactions/change-reaction.ts';
 import type { BlockTarget } from './schemas.ts';
 
 /** Deletes the user's invites from a production, or from every production that a creator owns. */
@@ -47,6 +48,7 @@ export async function blockProfile(
       .insert(blocks)
       .values({ userId, ...target })
       .onConflictDoNothing();
+    await removeReaction(transaction, { kind: 'follow', userId, ...target });
     await deleteInvites(transaction, userId, targetId);
   });
 }
