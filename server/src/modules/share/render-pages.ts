@@ -27,7 +27,7 @@ function renderDocument(translation: Translation, headHtml: string, bodyHtml: st
 
 function formatSubheading(translation: Translation, { series, episode }: SharedContent): string {
   if (!episode) {
-    const minutes = Math.ceil(series.totalDurationSec / 60);
+    const minutes = Math.max(1, Math.round(series.totalDurationSec / 60));
     return `${translation.formatEpisodeCount(series.episodeCount)} · ${translation.formatMinutes(minutes)}`;
   }
   const numberLabel = translation.formatEpisodeNumber(episode.number);

@@ -18,7 +18,7 @@ header {
 }
 footer { padding: 24px 16px; color: var(--text-secondary); font-size: 0.75rem; text-align: center; }
 main { flex: 1; }
-h1 { font-size: 1.75rem; line-height: 1.25; }
+h1 { font-size: 1.75rem; line-height: 1.25; text-wrap: balance; }
 p:empty, ul:empty { display: none; }
 
 .backdrop { display: none; }
