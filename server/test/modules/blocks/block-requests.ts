@@ -1,0 +1,3 @@
+export const createTarget = (profile) => ({ targetType: profile.type, targetId: profile.id });
+
+export const sendBlock = (user, profile) => user.client.post('/blocks').send(createTarget(profile));
