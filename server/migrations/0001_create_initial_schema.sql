@@ -90,6 +90,9 @@ CREATE TABLE "uploads" (
 	"offset_bytes" integer DEFAULT 0 NOT NULL,
 	"chunk_keys" text[] DEFAULT '{}' NOT NULL,
 	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"attempt_count" integer DEFAULT 0 NOT NULL,
+	"heartbeat_at" timestamp (3) with time zone,
+	CONSTRAINT "uploads_id_unique" UNIQUE("id"),
 	CONSTRAINT "uploads_offset" CHECK ("uploads"."offset_bytes" between 0 and "uploads"."size_bytes")
 );
 --> statement-breakpoint
@@ -328,6 +331,7 @@ CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement
 CREATE INDEX "episodes_series_newest" ON "episodes" USING btree ("series_id","published_at","id") WHERE "episodes"."is_public";--> statement-breakpoint
 CREATE INDEX "episodes_recent_likes" ON "episodes" USING btree ("recent_like_count","published_at","id") WHERE "episodes"."is_public";--> statement-breakpoint
 CREATE INDEX "episodes_scheduled" ON "episodes" USING btree ("scheduled_at") WHERE "episodes"."scheduled_at" is not null;--> statement-breakpoint
+CREATE INDEX "uploads_heartbeat" ON "uploads" USING btree ("heartbeat_at") WHERE "uploads"."heartbeat_at" is not null;--> statement-breakpoint
 CREATE INDEX "blocks_target" ON "blocks" USING btree ("target_id");--> statement-breakpoint
 CREATE INDEX "reports_open" ON "reports" USING btree ("episode_id","created_at") WHERE "reports"."decision_id" is null;--> statement-breakpoint
 CREATE INDEX "reports_reporter" ON "reports" USING btree ("reporter_key");--> statement-breakpoint

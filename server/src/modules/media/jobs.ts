@@ -1,19 +1,36 @@
+import { lt } from 'drizzle-orm';
 import { z } from 'zod';
 import { defineJob, type Job } from '../../adapters/job.ts';
+import { parseMediaKey } from '../../adapters/media-storage.ts';
+import { unclaimedImages } from '../../db/schema/index.ts';
+import { DAY_MS, getPastDate } from '../../time.ts';
 
-/** `groupIds` are episode ids or image group ids. `keys` are single objects. */
+const UNCLAIMED_IMAGE_LIFETIME_MS = DAY_MS;
+
+/** `groupIds` are episode ids or image group ids. */
 export const deleteMediaJob = defineJob(
   {
     name: 'delete-media',
-    payloadSchema: z.object({
-      groupIds: z.array(z.uuid()).optional(),
-      keys: z.array(z.string()).optional(),
-    }),
+    payloadSchema: z.object({ groupIds: z.array(z.uuid()), fileNamePrefix: z.string().optional() }),
+    // With exponential backoff, the retries outlast a storage outage of 18 hours.
+    queueOptions: { retryLimit: 15 },
   },
-  async ({ storage }, { groupIds = [], keys = [] }) => {
-    for (const groupId of groupIds) await storage.deleteGroup(groupId);
-    for (const key of keys) await storage.deleteObject(key);
+  async ({ storage }, { groupIds, fileNamePrefix }) => {
+    for (const groupId of groupIds) await storage.deleteGroup(groupId, fileNamePrefix);
   },
 );
 
-export const jobs: Job[] = [deleteMediaJob];
+export const expireUnclaimedImagesJob = defineJob(
+  { name: 'expire-unclaimed-images', payloadSchema: z.object({}), schedule: '30 * * * *' },
+  ({ db, jobQueue }) =>
+    db.transaction(async (transaction) => {
+      const expiredImages = await transaction
+        .delete(unclaimedImages)
+        .where(lt(unclaimedImages.createdAt, getPastDate(UNCLAIMED_IMAGE_LIFETIME_MS)))
+        .returning({ key: unclaimedImages.key });
+      const groupIds = expiredImages.map(({ key }) => parseMediaKey(key).groupId);
+      if (groupIds.length > 0) await jobQueue.enqueueJob(transaction, deleteMediaJob, { groupIds });
+    }),
+);
+
+export const jobs: Job[] = [deleteMediaJob, expireUnclaimedImagesJob];

@@ -31,6 +31,12 @@ export function isMediaSignatureValid(
   );
 }
 
+export function serializeImage(config: Config, image: StoredImage): Image;
+export function serializeImage(
+  config: Config,
+  image: StoredImage | null,
+  access?: MediaAccess,
+): Image | null;
 export function serializeImage(
   config: Config,
   image: StoredImage | null,

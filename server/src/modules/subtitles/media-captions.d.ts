@@ -1,0 +1,19 @@
+// The package's own declarations omit file extensions, so NodeNext resolves none of its exports.
+declare module 'media-captions' {
+  export class VTTCue {
+    constructor(startTime: number, endTime: number, text: string);
+    startTime: number;
+    endTime: number;
+    text: string;
+  }
+
+  export const ParseErrorCode: { BadTimestamp: number };
+
+  export function parseText(
+    text: string,
+    options: { type: 'srt' | 'vtt' | 'ass'; errors: boolean },
+  ): Promise<{ cues: VTTCue[]; errors: (Error & { code: number })[] }>;
+
+  /** Only text nodes have `data`. */
+  export function tokenizeVTTCue(cue: VTTCue): { data?: string }[];
+}
