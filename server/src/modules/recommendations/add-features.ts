@@ -4,14 +4,14 @@ import { cachePreparedQuery } from '../../db/queries.ts';
 import { episodes, seriesStatistics } from '../../db/schema/index.ts';
 import { computeFeatures } from './features.ts';
 import type { Candidate, RankingRequest } from './find-candidates.ts';
-import { HISTORY_WINDOW_MS, MAX_POSITIVES_PER_VIEWER, selectInteractions } from './interactions.ts';
+import { interactionsSubquery, MAX_POSITIVES_PER_VIEWER } from './interactions.ts';
 import type { RerankerCandidate } from './reranker.ts';
 
 const EMPTY_STATISTICS = { trendingCount: 0, similarities: [], positiveSeriesCount: 0 };
 
 const getStatisticsQuery = cachePreparedQuery((db) => {
   const latestPositives = sql`(
-    select episode_id from ${selectInteractions(sql.placeholder('startTime'))}
+    select episode_id from ${interactionsSubquery}
     where user_id = ${sql.placeholder('viewerId')} and is_positive
     order by at desc limit ${MAX_POSITIVES_PER_VIEWER}) positives`;
   const positiveSeries = db.$with('positive_series').as(
@@ -42,7 +42,6 @@ export async function addFeatures(
 ): Promise<RerankerCandidate[]> {
   const rows = await getStatisticsQuery(db).execute({
     viewerId: request.viewerId,
-    startTime: new Date(request.now.getTime() - HISTORY_WINDOW_MS),
     seriesIds: candidates.map(({ seriesId }) => seriesId),
   });
   const tagWeights = new Map(Object.entries(request.tagWeights));

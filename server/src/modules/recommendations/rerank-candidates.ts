@@ -13,7 +13,7 @@ const fallbackCounter = new Counter({
   help: 'Rankings served in scored order because the Reranker timed out or failed',
 });
 
-function getTopTags(tagWeights: TagWeights): string[] {
+export function getTopTags(tagWeights: TagWeights): string[] {
   return Object.entries(tagWeights)
     .filter(([, weight]) => weight > 0)
     .sort(([, leftWeight], [, rightWeight]) => rightWeight - leftWeight)
