@@ -358,6 +358,7 @@ CREATE INDEX "series_search" ON "series" USING gin ("search_text" gin_trgm_ops);
 CREATE INDEX "series_search_tags" ON "series" USING gin ("search_tags");--> statement-breakpoint
 CREATE INDEX "watch_events_user" ON "watch_events" USING btree ("user_id","at");--> statement-breakpoint
 CREATE INDEX "watch_events_episode" ON "watch_events" USING btree ("episode_id","at");--> statement-breakpoint
+CREATE INDEX "watch_events_completed" ON "watch_events" USING btree ("user_id","episode_id","at") WHERE "watch_events"."completed";--> statement-breakpoint
 CREATE INDEX "watch_history_user_newest" ON "watch_history" USING btree ("user_id","watched_at","episode_id");--> statement-breakpoint
 CREATE INDEX "watch_history_user_series" ON "watch_history" USING btree ("user_id","series_id","watched_at");--> statement-breakpoint
 CREATE INDEX "watch_history_episode" ON "watch_history" USING btree ("episode_id");

@@ -22,10 +22,12 @@ export type Notification = z.infer<typeof notificationSchema>;
 
 export const unreadCountSchema = z.object({ count: z.int() });
 
-export const readRequestSchema = z.object({
-  ids: z
-    .array(idSchema)
-    .max(MAX_READ_ID_COUNT)
-    .optional()
-    .describe('Defaults to all notifications'),
-});
+export const readRequestSchema = z
+  .object({
+    ids: z
+      .array(idSchema)
+      .max(MAX_READ_ID_COUNT)
+      .optional()
+      .describe('Defaults to all notifications'),
+  })
+  .default({});

@@ -10,7 +10,7 @@ async function lockReactionTargets(transaction: Transaction, userId: string): Pr
     from likes left join episodes on episodes.id = target_id where user_id = ${userId}
     union select target_id from favorites where user_id = ${userId}
     union select target_id from follows where user_id = ${userId}`;
-  for (const { table, id } of [TARGETS.creator, TARGETS.production, TARGETS.series]) {
+  for (const { table, id } of [TARGETS.series, TARGETS.production, TARGETS.creator]) {
     await transaction.execute(
       sql`select from ${table} where ${id} in (${lockIds}) order by ${id} for no key update`,
     );

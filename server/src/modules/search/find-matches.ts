@@ -18,6 +18,19 @@ const positionSchema = z.object({
 });
 type Match = z.infer<typeof positionSchema>;
 
+/** Normalization expands ligatures, so an untruncated searchText could exceed the cursor limit. */
+function getPosition(match: Match): Match {
+  return { ...match, searchText: Array.from(match.searchText).slice(0, LIMITS.title.max).join('') };
+}
+
+/** Reverses the truncation of getPosition, unless the row was renamed or deleted since. */
+function selectFullText({ table, id }: SearchSource, position: Match) {
+  return sql`coalesce((
+    select search_text from ${table}
+    where ${id} = ${position.id} and starts_with(search_text, ${position.searchText})
+  ), ${position.searchText})`;
+}
+
 /** Mutually exclusive conditions, best first. An exact match sorts first among the prefix matches. */
 function createMatchConditions({ table, tags }: SearchSource, text: string) {
   const escapedText = text.replace(/[\\%_]/g, '\\$&');
@@ -49,7 +62,7 @@ export async function findMatches(
     if (position && rank < position.rank) continue;
     const isAfterCursor =
       rank === position?.rank
-        ? sql`(${sortKey}, ${id}) > (${position.searchText}, ${position.id})`
+        ? sql`(${sortKey}, ${id}) > (${selectFullText(source, position)}, ${position.id})`
         : undefined;
     const rows = await db
       .select({ id, searchText: table.searchText })
@@ -60,12 +73,7 @@ export async function findMatches(
     matches.push(...rows.map((row) => ({ ...row, rank })));
     if (matches.length > PAGE_SIZE) break;
   }
-
-  // Normalization expands ligatures, so an untruncated searchText could exceed the cursor limit.
-  return createPage(matches, PAGE_SIZE, (match) => ({
-    ...match,
-    searchText: Array.from(match.searchText).slice(0, LIMITS.title.max).join(''),
-  }));
+  return createPage(matches, PAGE_SIZE, getPosition);
 }
 
 /** One page of the names that are most similar to a misspelled `text`. */
@@ -75,6 +83,8 @@ export async function findTypoMatches(
   text: string,
 ): Promise<{ id: string }[]> {
   if (Array.from(text).length < MIN_TYPO_QUERY_LENGTH || !TRIGRAM_PATTERN.test(text)) return [];
+  // Trigrams omit punctuation, so these two would act like wildcards.
+  if (/[%_]/.test(text)) return [];
 
   return db.transaction(async (transaction) => {
     await transaction.execute(
