@@ -330,6 +330,7 @@ ALTER TABLE "watch_history" ADD CONSTRAINT "watch_history_episode_id_episodes_id
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "episodes_series_newest" ON "episodes" USING btree ("series_id","published_at","id") WHERE "episodes"."is_public";--> statement-breakpoint
 CREATE INDEX "episodes_recent_likes" ON "episodes" USING btree ("recent_like_count","published_at","id") WHERE "episodes"."is_public";--> statement-breakpoint
+CREATE INDEX "episodes_uploading" ON "episodes" USING btree ("created_at") WHERE "episodes"."status" = 'uploading';--> statement-breakpoint
 CREATE INDEX "episodes_scheduled" ON "episodes" USING btree ("scheduled_at") WHERE "episodes"."scheduled_at" is not null;--> statement-breakpoint
 CREATE INDEX "uploads_heartbeat" ON "uploads" USING btree ("heartbeat_at") WHERE "uploads"."heartbeat_at" is not null;--> statement-breakpoint
 CREATE INDEX "blocks_target" ON "blocks" USING btree ("target_id");--> statement-breakpoint
@@ -338,8 +339,12 @@ CREATE INDEX "reports_reporter" ON "reports" USING btree ("reporter_key");--> st
 CREATE INDEX "notifications_user_newest" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_unread" ON "notifications" USING btree ("user_id") WHERE not "notifications"."read";--> statement-breakpoint
 CREATE INDEX "creator_profiles_search" ON "creator_profiles" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "creator_profiles_search_order" ON "creator_profiles" USING btree ("search_text" collate "C");--> statement-breakpoint
+CREATE INDEX "creator_profiles_search_characters" ON "creator_profiles" USING gin (string_to_array("search_text", null));--> statement-breakpoint
 CREATE INDEX "production_members_user" ON "production_members" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "productions_search" ON "productions" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "productions_search_order" ON "productions" USING btree ("search_text" collate "C");--> statement-breakpoint
+CREATE INDEX "productions_search_characters" ON "productions" USING gin (string_to_array("search_text", null));--> statement-breakpoint
 CREATE INDEX "productions_owner" ON "productions" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "favorites_user_newest" ON "favorites" USING btree ("user_id","created_at","target_id");--> statement-breakpoint
 CREATE INDEX "favorites_target" ON "favorites" USING btree ("target_id","created_at");--> statement-breakpoint
@@ -354,7 +359,10 @@ CREATE INDEX "credits_creator" ON "credits" USING btree ("creator_id");--> state
 CREATE INDEX "series_owner" ON "series" USING btree ("owner_id","created_at");--> statement-breakpoint
 CREATE INDEX "series_owner_creator" ON "series" USING btree ("owner_creator_id");--> statement-breakpoint
 CREATE INDEX "series_owner_production" ON "series" USING btree ("owner_production_id");--> statement-breakpoint
+CREATE INDEX "series_newest" ON "series" USING btree ("latest_published_at","id");--> statement-breakpoint
 CREATE INDEX "series_search" ON "series" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "series_search_order" ON "series" USING btree ("search_text" collate "C");--> statement-breakpoint
+CREATE INDEX "series_search_characters" ON "series" USING gin (string_to_array("search_text", null));--> statement-breakpoint
 CREATE INDEX "series_search_tags" ON "series" USING gin ("search_tags");--> statement-breakpoint
 CREATE INDEX "watch_events_user" ON "watch_events" USING btree ("user_id","at");--> statement-breakpoint
 CREATE INDEX "watch_events_episode" ON "watch_events" USING btree ("episode_id","at");--> statement-breakpoint

@@ -88,6 +88,9 @@ export const episodes = pgTable(
     index('episodes_recent_likes')
       .on(table.recentLikeCount, table.publishedAt, table.id)
       .where(sql`${table.isPublic}`),
+    index('episodes_uploading')
+      .on(table.createdAt)
+      .where(sql`${table.status} = 'uploading'`),
     index('episodes_scheduled')
       .on(table.scheduledAt)
       .where(sql`${table.scheduledAt} is not null`),

@@ -19,6 +19,7 @@ import {
   imageColumn,
   timestampColumn,
 } from './columns.ts';
+import { createSearchIndexes } from './search-indexes.ts';
 
 export const profileType = pgEnum('profile_type', ['creator', 'production']);
 export const membershipStatus = pgEnum('membership_status', ['invited', 'requested', 'active']);
@@ -45,7 +46,7 @@ const createProfileConstraints = (tableName: string, table: ProfileColumns) => [
     `${tableName}_counts`,
     sql`least(${table.followerCount}, ${table.likeCount}, ${table.favoriteCount}) >= 0`,
   ),
-  index(`${tableName}_search`).using('gin', table.searchText.op('gin_trgm_ops')),
+  ...createSearchIndexes(tableName, table.searchText),
 ];
 
 export const creatorProfiles = pgTable(

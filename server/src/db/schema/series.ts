@@ -10,6 +10,7 @@ import {
   timestampColumn,
 } from './columns.ts';
 import { creatorProfiles, productions, profileType } from './profiles.ts';
+import { createSearchIndexes } from './search-indexes.ts';
 
 export const seriesStatus = pgEnum('series_status', ['draft', 'published']);
 export const creditRole = pgEnum('credit_role', [
@@ -67,7 +68,8 @@ export const series = pgTable(
     // Deleting a creator or a production checks these foreign keys.
     index('series_owner_creator').on(table.ownerCreatorId),
     index('series_owner_production').on(table.ownerProductionId),
-    index('series_search').using('gin', table.searchText.op('gin_trgm_ops')),
+    index('series_newest').on(table.latestPublishedAt, table.id),
+    ...createSearchIndexes('series', table.searchText),
     index('series_search_tags').using('gin', table.searchTags),
   ],
 );

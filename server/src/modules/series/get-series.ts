@@ -1,5 +1,5 @@
-import { and, eq, sql, type Placeholder } from 'drizzle-orm';
-import { cachePreparedQuery } from '../../db/queries.ts';
+import { and, eq, sql } from 'drizzle-orm';
+import { cachePreparedQuery, type ViewerId } from '../../db/queries.ts';
 import { series } from '../../db/schema/index.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { createNotFoundError } from '../../http/errors.ts';
@@ -8,15 +8,19 @@ import { loadSeriesSummaries } from './load-series-summaries.ts';
 import type { Series } from './schemas.ts';
 import { canViewSeries, isSeriesEditor, isSeriesOwner } from './series-access.ts';
 
-function selectResumeEpisode(viewerId: Placeholder) {
-  const resumeNumber = sql`(
+/** The lowest episode number at which the viewer continues `series`, or null if they never started it. */
+export function selectResumeNumber(viewerId: ViewerId) {
+  return sql<number | null>`(
     select case when is_completed then watched.number + 1 else watched.number end
     from watch_history join episodes watched on watched.id = episode_id
     where user_id = ${viewerId} and watch_history.series_id = series.id
     order by watched_at desc limit 1)`;
+}
+
+function selectResumeEpisode(viewerId: ViewerId) {
   return sql<Series['resumeEpisode']>`coalesce(
     (select json_build_object('id', id, 'number', number, 'isStarted', true) from episodes
-      where series_id = series.id and is_public and number >= ${resumeNumber}
+      where series_id = series.id and is_public and number >= ${selectResumeNumber(viewerId)}
       order by number limit 1),
     (select json_build_object('id', id, 'number', number, 'isStarted', false) from episodes
       where series_id = series.id and is_public
