@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
 import { PAGE_SIZE } from '../../../src/http/pagination.ts';
 import { createCreator, createProduction, createViewer } from '../../support/factories.ts';
-import { createTarget, sendBlock } from './block-requests.ts';
+import { createTarget, sendBlock, sendUnblock } from './block-requests.ts';
 
 async function listBlockedNames(viewer) {
   const response = await viewer.client.get('/blocks');
@@ -53,7 +53,7 @@ it('unblocks a profile', async () => {
   const creator = await createCreator();
   await sendBlock(viewer, creator);
 
-  await viewer.client.delete('/blocks').query(createTarget(creator)).expect(204);
+  await sendUnblock(viewer, creator).expect(204);
 
   expect(await listBlockedNames(viewer)).toEqual([]);
 });
