@@ -6,6 +6,8 @@ import { jobs } from '../src/jobs.ts';
 import { startApi } from '../src/lifecycle.ts';
 import { consoleMailer } from './console-mailer.ts';
 import { createDatabaseIfMissing, databaseUrl } from './databases.ts';
+import { seedDemo } from './demo/seed/seed-demo.ts';
+import { printTestLogins } from './demo/test-logins.ts';
 import { createLocalConfig } from './local-config.ts';
 
 function exitWithMessage(message: string): never {
@@ -33,3 +35,8 @@ await startApi(dependencies).catch((error: Error) =>
 );
 await dependencies.jobQueue.startWorkers(dependencies, jobs);
 console.log(`API: ${config.PUBLIC_URL}`);
+printTestLogins();
+
+await seedDemo(dependencies).catch((error: unknown) =>
+  console.error('The demo seed failed. The next start continues it.', error),
+);

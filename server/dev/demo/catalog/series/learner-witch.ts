@@ -1,0 +1,46 @@
+import type { DemoSeries } from '../types.ts';
+
+export const learnerWitch: DemoSeries = {
+  key: 'witch',
+  title: 'Learner Witch',
+  synopsis:
+    'Pim has failed her broom test six times. Her examiner is an owl who has never passed anyone. The seventh attempt begins at moonrise.',
+  tags: ['fantasy', 'comedy', 'adventure'],
+  uploader: 'yui',
+  credits: [
+    { role: 'original', creator: 'yui' },
+    { role: 'animation', creator: 'yui' },
+    { role: 'other', creator: 'mio' },
+    { role: 'voice', freeName: 'Koharu Nishino' },
+  ],
+  coverScene: 'witch-1',
+  durationSec: 8,
+  popularity: 0.75,
+  episodes: [
+    {
+      title: 'Mirror, Signal, Levitate',
+      releaseDay: -20,
+      subtitles: {
+        en: ["That went well, don't you think?", 'The tower was already leaning.'],
+        ja: ['今の、うまくいきましたよね？', 'あの塔は元から傾いてました。'],
+      },
+    },
+    {
+      title: 'Two Minor Faults',
+      releaseDay: -13,
+      subtitles: {
+        en: ['A fault? For what?', 'Screaming counts as a signal!'],
+        ja: ['減点？どうして？', '悲鳴だって合図のうちです！'],
+      },
+      reports: [{ reason: 'other', note: 'The owl is being unfair.' }],
+    },
+    {
+      title: 'Emergency Stop',
+      releaseDay: -6,
+      subtitles: {
+        en: ["I'm flying! I'm really flying!", 'Which end is the brake?'],
+        ja: ['飛んでる！ほんとに飛んでる！', 'ブレーキって、どっち側？'],
+      },
+    },
+  ],
+};
