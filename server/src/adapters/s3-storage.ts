@@ -29,6 +29,8 @@ export function createS3Client(config: S3Config): S3 {
       secretAccessKey: config.S3_SECRET_ACCESS_KEY,
     },
     forcePathStyle: true,
+    // The `auto` mode, which the environment could select, queries the instance metadata service.
+    defaultsMode: 'standard',
     // Not every S3-compatible store accepts the checksum trailers that the SDK adds by default.
     requestChecksumCalculation: 'WHEN_REQUIRED',
     responseChecksumValidation: 'WHEN_REQUIRED',

@@ -7,6 +7,9 @@ import type { Bitmap } from './store-image.ts';
 const MAX_PIXEL_COUNT = 51_000_000;
 /** sharp reports AVIF as `heif`. */
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp', 'gif', 'heif'];
+/** The file type box and major brand of HEIC, for which sharp has no decoder. */
+const HEIC_SIGNATURE_PATTERN = /^.{4}ftyphe[iv][cmsx]/s;
+const SIGNATURE_BYTES = 12;
 
 function throwInvalidImageError(): never {
   throw new HttpError(
@@ -15,11 +18,7 @@ function throwInvalidImageError(): never {
   );
 }
 
-function validateMetadata({ format, compression, width, height }: Metadata): void {
-  // sharp reads the header of a HEIC file, but has no decoder for its pixels.
-  if (compression === 'hevc') {
-    throw new HttpError('image_heic', 'HEIC is not supported. Convert the image to JPEG or PNG');
-  }
+function validateMetadata({ format, width, height }: Metadata): void {
   if (!ACCEPTED_FORMATS.includes(format)) throwInvalidImageError();
   if (width * height > MAX_PIXEL_COUNT) {
     throw new HttpError(
@@ -32,6 +31,10 @@ function validateMetadata({ format, compression, width, height }: Metadata): voi
 /** Returns the image upright, cropped to the aspect ratio of `maxDimensions`, and never enlarged. */
 export async function decodeImage(content: Buffer, maxDimensions: Dimensions): Promise<Bitmap> {
   if (content.length === 0) throwInvalidImageError();
+  if (HEIC_SIGNATURE_PATTERN.test(content.toString('latin1', 0, SIGNATURE_BYTES))) {
+    throw new HttpError('image_heic', 'HEIC is not supported. Convert the image to JPEG or PNG');
+  }
+
   // sharp's own pixel limit would fail like a corrupt file, so validateMetadata applies the limit.
   const image = sharp(content, { autoOrient: true, failOn: 'error', limitInputPixels: false });
   const metadata = await image.metadata().catch(throwInvalidImageError);

@@ -9,8 +9,8 @@ declare module 'media-captions' {
 
   export const ParseErrorCode: { BadTimestamp: number };
 
-  export function parseText(
-    text: string,
+  export function parseTextStream(
+    lines: ReadableStream<string>,
     options: { type: 'srt' | 'vtt' | 'ass'; errors: boolean },
   ): Promise<{ cues: VTTCue[]; errors: (Error & { code: number })[] }>;
 

@@ -1,5 +1,5 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
-import { ParseErrorCode, parseText, tokenizeVTTCue, VTTCue } from 'media-captions';
+import { ParseErrorCode, parseTextStream, tokenizeVTTCue, VTTCue } from 'media-captions';
 import type { Cue } from '../../db/schema/index.ts';
 import { HttpError } from '../../http/errors.ts';
 import { COMMA_PLACEHOLDER, normalizeSource } from './normalize-source.ts';
@@ -9,7 +9,7 @@ const REPLACEMENT_CHARACTER = '\ufffd';
 const MARKUP_PATTERNS = [
   // Ruby annotations, which would repeat the word that they annotate.
   /<rt>[^<]*/g,
-  /<\/?(?:[bcisuv]|font|lang|ruby|span)(?:[ .][^<>]*)?>/gi,
+  /<\/?(?:[bcisuv]|font|lang|rt|ruby|span)(?:[ .][^<>]*)?>/gi,
   // Karaoke timestamps.
   /<\d+:[\d:.]+>/g,
   // ASS override tags, which SRT files use too.
@@ -43,8 +43,9 @@ export async function parseSubtitles(content: Uint8Array, encoding: string): Pro
     );
   }
 
-  const { format, source } = normalizeSource(text);
-  const track = await parseText(source, { type: format, errors: true });
+  const { format, lines } = normalizeSource(text);
+  // parseText queues every line at once, which takes quadratic time.
+  const track = await parseTextStream(ReadableStream.from(lines), { type: format, errors: true });
   const timestampError = track.errors.find(({ code }) => code === ParseErrorCode.BadTimestamp);
   if (timestampError) {
     // The parser's line number refers to the normalized source, not to the file.
@@ -57,7 +58,6 @@ export async function parseSubtitles(content: Uint8Array, encoding: string): Pro
       endSec: roundToMilliseconds(cue.endTime),
       text: convertToPlainText(cue),
     }))
-    .filter((cue) => cue.text !== '')
     .sort((first, second) => first.startSec - second.startSec);
   if (cues.length === 0) {
     throw new HttpError('subtitle_has_no_cues', 'The file has no SRT, WebVTT or ASS cues');

@@ -28,5 +28,5 @@ export async function convertUpload(storage: MediaStorage, upload: Upload, files
   });
   const videoKey = createMediaKey(upload.episodeId, getUploadFileName(upload, 'video.mp4'));
   await storage.importFile(videoKey, files.outputPath);
-  return { videoKey, poster, width, height, durationSec: Math.round(video.durationSec) };
+  return { videoKey, poster, width, height, durationSec: Math.round(output.durationSec) };
 }

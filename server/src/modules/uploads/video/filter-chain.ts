@@ -5,16 +5,15 @@ import { exceedsFrameRate, MAX_FRAME_RATE, type Rendition } from './renditions.t
 const MIN_HD_SIDE_PIXELS = 720;
 
 const TONE_MAPPING_FILTERS = [
-  // 203 cd/m² is the reference white of HDR video (ITU-R BT.2408).
-  'zscale=primariesin=bt2020:matrixin=bt2020nc:primaries=bt2020:transfer=linear:npl=203',
+  'zscale=primariesin=bt2020:matrixin=bt2020nc:primaries=bt2020:transfer=linear:npl=100',
   'format=gbrpf32le',
   'zscale=primaries=bt709',
-  'tonemap=mobius:desat=0',
+  'tonemap=hable:desat=0',
   'zscale=transfer=bt709:matrix=bt709:range=limited',
 ];
 
 /** Both dimensions are even, as 4:2:0 chroma subsampling requires. */
-export function getOutputDimensions(video: Dimensions, rendition: Rendition): Dimensions {
+function getOutputDimensions(video: Dimensions, rendition: Rendition): Dimensions {
   const { width, height } = fitDimensions(video, rendition.maxDimensions);
   const roundDownToEven = (length: number) => Math.max(2, length - (length % 2));
   return { width: roundDownToEven(width), height: roundDownToEven(height) };

@@ -52,16 +52,22 @@ function getGeometry(stream: ProbedStream) {
   };
 }
 
+function measureFrames(packets: ProbedPacket[], stream: ProbedStream) {
+  const framePackets = packets.filter((packet) => packet.stream_index === stream.index);
+  const frameCount = framePackets.length;
+  return { frameCount, frameRate: frameCount / measurePackets(framePackets).durationSec };
+}
+
 /** The header of a truncated file states the full duration, and FFmpeg converts it without error. */
-function isTruncated({ format, packets }: ProbeReport, stream: ProbedStream, frameRate: number) {
-  if (packets.length === MAX_PROBED_PACKET_COUNT) return false;
+function isTruncated({ format, packets }: ProbeReport, stream: ProbedStream): boolean {
+  const { frameCount, frameRate } = measureFrames(packets, stream);
+  if (frameCount === stream.nb_frames || packets.length === MAX_PROBED_PACKET_COUNT) return false;
   const missingSec = (stream.duration ?? format.duration ?? 0) - measurePackets(packets).endSec;
   // The last packet need not state its duration, so one frame interval can be unaccounted for.
   return missingSec > TRUNCATION_TOLERANCE_SEC + 1 / frameRate;
 }
 
-export async function inspectVideo(filePath: string): Promise<VideoInfo> {
-  const report = await probeMedia(filePath);
+export function describeVideo(report: ProbeReport): VideoInfo {
   const { format, streams, packets } = report;
   if (packets.length === 0) throw new DecodeError('The file has no packets');
 
@@ -71,10 +77,7 @@ export async function inspectVideo(filePath: string): Promise<VideoInfo> {
   );
   if (!videoStream) throw new VideoRejectedError({ code: 'no_video_stream' });
   if (!videoStream.pix_fmt) throw new DecodeError('The video stream has no decodable frame');
-
-  const videoPackets = packets.filter((packet) => packet.stream_index === videoStream.index);
-  const frameRate = videoPackets.length / measurePackets(videoPackets).durationSec;
-  if (isTruncated(report, videoStream, frameRate)) {
+  if (isTruncated(report, videoStream)) {
     throw new DecodeError('The packets end before the duration that the header states');
   }
 
@@ -84,10 +87,14 @@ export async function inspectVideo(filePath: string): Promise<VideoInfo> {
     sizeBytes: format.size,
     // A WebM file that was written as a stream has no duration in its header.
     durationSec: format.duration ?? measurePackets(packets).durationSec,
-    frameRate,
+    frameRate: measureFrames(packets, videoStream).frameRate,
     isInterlaced: videoStream.field_order !== 'progressive',
     isHdr: HDR_TRANSFERS.includes(videoStream.color_transfer),
     videoStream,
     audioStream: streams.find((stream) => stream.codec_type === 'audio' && stream.codec_name),
   };
+}
+
+export async function inspectVideo(filePath: string): Promise<VideoInfo> {
+  return describeVideo(await probeMedia(filePath));
 }

@@ -19,6 +19,7 @@ const streamSchema = z.object({
   profile: z.string().default('unknown'),
   level: z.int().default(0),
   duration: optionalNumberSchema,
+  nb_frames: optionalNumberSchema,
   width: z.int().default(0),
   height: z.int().default(0),
   sample_aspect_ratio: z.string().default('1:1'),

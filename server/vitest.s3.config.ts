@@ -1,0 +1,10 @@
+import { defineConfig } from 'vitest/config';
+import baseConfig from './vitest.config.ts';
+
+export default defineConfig({
+  test: {
+    ...baseConfig.test,
+    include: ['test/storage/**/*.test.ts'],
+    provide: { mediaStorage: 's3' },
+  },
+});
