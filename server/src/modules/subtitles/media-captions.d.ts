@@ -1,5 +1,7 @@
 // The package's own declarations omit file extensions, so NodeNext resolves none of its exports.
 declare module 'media-captions' {
+  import type { ReadableStream } from 'node:stream/web';
+
   export class VTTCue {
     constructor(startTime: number, endTime: number, text: string);
     startTime: number;

@@ -1,3 +1,4 @@
+import { ReadableStream } from 'node:stream/web';
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import { ParseErrorCode, parseTextStream, tokenizeVTTCue, VTTCue } from 'media-captions';
 import type { Cue } from '../../db/schema/index.ts';
