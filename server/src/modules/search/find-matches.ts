@@ -1,9 +1,8 @@
-import { and, arrayContains, desc, like, not, sql } from 'drizzle-orm';
+import { and, arrayContains, desc, eq, gt, like, not, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Database } from '../../db/client.ts';
-import { createTextSchema, idSchema } from '../../http/field-schemas.ts';
+import { idSchema } from '../../http/field-schemas.ts';
 import { createPage, decodeCursor, PAGE_SIZE, type Page } from '../../http/pagination.ts';
-import { LIMITS } from '../../limits.ts';
 import type { SearchSource } from './search-sources.ts';
 
 const TRIGRAM_PATTERN = /[\p{L}\p{N}]{3}/u;
@@ -11,42 +10,42 @@ const MIN_TYPO_QUERY_LENGTH = 4;
 /** "nigth" scores 0.5 against "night", and "nice" scores 0.4. */
 const MIN_WORD_SIMILARITY = 0.45;
 
-const positionSchema = z.object({
-  rank: z.int().min(0),
-  searchText: createTextSchema({ min: 0, max: LIMITS.title.max }),
-  id: idSchema,
-});
-type Match = z.infer<typeof positionSchema>;
+const positionSchema = z.object({ rank: z.int32(), id: idSchema });
 
-/** Normalization expands ligatures, so an untruncated searchText could exceed the cursor limit. */
-function getPosition(match: Match): Match {
-  return { ...match, searchText: Array.from(match.searchText).slice(0, LIMITS.title.max).join('') };
-}
+type Match = { rank: number; id: string; followerCount: number; searchText: string };
 
-/** Reverses the truncation of getPosition, unless the row was renamed or deleted since. */
-function selectFullText({ table, id }: SearchSource, position: Match) {
-  return sql`coalesce((
-    select search_text from ${table}
-    where ${id} = ${position.id} and starts_with(search_text, ${position.searchText})
-  ), ${position.searchText})`;
-}
-
-/** Mutually exclusive conditions, best first. An exact match sorts first among the prefix matches. */
+/** Mutually exclusive conditions, in rank order: exact, prefix, substring and tag. */
 function createMatchConditions({ table, tags }: SearchSource, text: string) {
   const escapedText = text.replace(/[\\%_]/g, '\\$&');
+  const isExact = eq(sql`${table.searchText} collate "C"`, text);
   const hasPrefix = like(table.searchText, `${escapedText}%`);
+  const hasSubstring = like(table.searchText, `%${escapedText}%`);
   // The trigram index cannot find a substring that has no trigram. The character index can.
-  const hasSubstring = TRIGRAM_PATTERN.test(text)
-    ? like(table.searchText, `%${escapedText}%`)
-    : sql`(strpos(${table.searchText}, ${text}) > 0
-        and string_to_array(${table.searchText}, null) @> string_to_array(${text}, null))`;
+  const hasCharacters = TRIGRAM_PATTERN.test(text)
+    ? undefined
+    : sql`string_to_array(${table.searchText}, null) @> string_to_array(${text}, null)`;
 
-  const conditions = [hasPrefix, and(hasSubstring, not(hasPrefix))];
+  const conditions = [
+    isExact,
+    and(hasPrefix, not(isExact)),
+    and(hasSubstring, hasCharacters, not(hasPrefix)),
+  ];
   if (tags) conditions.push(and(arrayContains(tags, [text.replace(/^#/, '')]), not(hasSubstring)));
   return conditions;
 }
 
-/** Within a rank the order is alphabetical: an index provides it, and no count changes it. */
+function compareMatches(first: Match, second: Match): number {
+  return (
+    first.rank - second.rank ||
+    second.followerCount - first.followerCount ||
+    first.searchText.localeCompare(second.searchText)
+  );
+}
+
+/**
+ * Pages are cut by rank and id, which no count changes, and only then sorted by popularity. Cutting
+ * them by name would make a Japanese query scan every Latin name first.
+ */
 export async function findMatches(
   db: Database,
   source: SearchSource,
@@ -55,25 +54,20 @@ export async function findMatches(
 ): Promise<Page<Match>> {
   const { table, id, isListed } = source;
   const position = decodeCursor(cursor, positionSchema);
-  const sortKey = sql`${table.searchText} collate "C"`;
-  const matches: Match[] = [];
-
-  for (const [rank, isMatch] of createMatchConditions(source, text).entries()) {
-    if (position && rank < position.rank) continue;
+  const rankQueries = createMatchConditions(source, text).map((isMatch, rank) => {
     const isAfterCursor =
-      rank === position?.rank
-        ? sql`(${sortKey}, ${id}) > (${selectFullText(source, position)}, ${position.id})`
-        : undefined;
-    const rows = await db
-      .select({ id, searchText: table.searchText })
-      .from(table)
-      .where(and(isMatch, isListed, isAfterCursor))
-      .orderBy(sortKey, id)
-      .limit(PAGE_SIZE + 1 - matches.length);
-    matches.push(...rows.map((row) => ({ ...row, rank })));
-    if (matches.length > PAGE_SIZE) break;
-  }
-  return createPage(matches, PAGE_SIZE, getPosition);
+      position && (rank === position.rank ? gt(id, position.id) : sql`${rank > position.rank}`);
+    return sql`(
+      select ${rank}::int as rank, ${id} as id, follower_count as "followerCount", search_text as "searchText"
+      from ${table} where ${and(isMatch, isListed, isAfterCursor)}
+      order by ${id} limit ${PAGE_SIZE + 1})`;
+  });
+  const { rows } = await db.execute<Match>(
+    sql`${sql.join(rankQueries, sql` union all `)} order by rank, id limit ${PAGE_SIZE + 1}`,
+  );
+
+  const page = createPage(rows, PAGE_SIZE, (match) => ({ rank: match.rank, id: match.id }));
+  return { ...page, items: page.items.toSorted(compareMatches) };
 }
 
 /** One page of the names that are most similar to a misspelled `text`. */

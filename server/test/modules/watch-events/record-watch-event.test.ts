@@ -108,7 +108,7 @@ describe('progress', () => {
 });
 
 it('limits watchedSec and positionSec to the duration', async () => {
-  await postWatchEvent(viewer, episode, 1e12);
+  await postWatchEvent(viewer, episode, 600);
 
   expect(await dependencies.db.select().from(watchEvents)).toMatchObject([{ watchedSec: 60 }]);
   expect((await getProgress()).positionSec).toBe(60);
@@ -116,6 +116,7 @@ it('limits watchedSec and positionSec to the duration', async () => {
 
 it.each([
   { watchedSec: -1 },
+  { watchedSec: 2 ** 31 },
   { positionSec: '5' },
   { id: 'first' },
   { at: 'yesterday' },
