@@ -46,3 +46,16 @@ it('ignores addresses that the client sent to the trusted proxy', async () => {
 
   expect(clientCount).toBe(1);
 });
+
+it.each([
+  ['2001:db8:0:1::1', '2001:db8:0:1:ffff::2', 1],
+  ['2001:db8:0:1::1', '2001:db8:0:2::1', 2],
+  ['::ffff:192.0.2.1', '192.0.2.1', 1],
+  ['::ffff:192.0.2.1', '::ffff:192.0.2.2', 2],
+])('counts %s and %s as %i', async (firstAddress, secondAddress, expectedCount) => {
+  const client = await createProxyClient();
+
+  const clientCount = await countDistinctClients(client, [firstAddress, secondAddress]);
+
+  expect(clientCount).toBe(expectedCount);
+});

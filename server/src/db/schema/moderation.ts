@@ -30,7 +30,7 @@ export const reports = pgTable(
   {
     id: uuid().primaryKey().defaultRandom(),
     episodeId: uuid().notNull(),
-    /** A user id or, for a signed-out reporter, an HMAC of the IP address. */
+    /** A user id, an HMAC of a signed-out reporter's IP address, or `id` after account deletion. */
     reporterKey: text().notNull(),
     reason: reportReason().notNull(),
     note: text().notNull().default(''),
