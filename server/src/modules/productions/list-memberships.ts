@@ -1,10 +1,9 @@
-import { and, eq, not, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, not, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/client.ts';
 import { productionMembers, productions } from '../../db/schema/index.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { createTimeKeyset, type Page } from '../../http/pagination.ts';
 import { loadProfileSummaries } from '../profiles/load-profile-summaries.ts';
-import { isProductionBlocked } from './production-access.ts';
 import type { Membership } from './schemas.ts';
 
 const KEYSET_COLUMNS = { time: productionMembers.createdAt, id: productionMembers.productionId };
@@ -34,16 +33,12 @@ export async function listMemberships(
   const { db } = dependencies;
   const keyset = createTimeKeyset(KEYSET_COLUMNS, cursor);
   const isActive = eq(productionMembers.status, 'active');
-  const isPending = or(
-    eq(productionMembers.status, 'requested'),
-    and(eq(productionMembers.status, 'invited'), not(isProductionBlocked(userId))),
-  );
 
   const activeRows = cursor
     ? []
     : await selectMemberships(db, userId, isActive).orderBy(...keyset.order);
   const pendingPage = keyset.createPage(
-    await selectMemberships(db, userId, and(isPending, keyset.condition))
+    await selectMemberships(db, userId, and(not(isActive), keyset.condition))
       .orderBy(...keyset.order)
       .limit(keyset.limit),
   );

@@ -1,4 +1,5 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
+import type { Transaction } from '../../db/client.ts';
 import { blocks, notifications, productionMembers, productions } from '../../db/schema/index.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { HttpError } from '../../http/errors.ts';
@@ -8,7 +9,17 @@ import {
   findMembershipStatus,
   lockCreator,
 } from './membership-rows.ts';
-import { isProductionBlocked, lockOwnedProduction, lockProduction } from './production-access.ts';
+import { lockOwnedProduction, lockProduction } from './production-access.ts';
+
+/** A blocked invite or join request is dropped silently, because an error would reveal the block. */
+async function hasBlockedAny(
+  transaction: Transaction,
+  userId: string,
+  targetIds: string[],
+): Promise<boolean> {
+  const condition = and(eq(blocks.userId, userId), inArray(blocks.targetId, targetIds));
+  return (await transaction.$count(blocks, condition)) > 0;
+}
 
 /** Invites the creator, or approves their join request. */
 export function inviteCreator(
@@ -18,18 +29,13 @@ export function inviteCreator(
   creatorId: string,
 ): Promise<void> {
   return db.transaction(async (transaction) => {
-    await lockOwnedProduction(transaction, userId, productionId);
+    const { ownerId } = await lockOwnedProduction(transaction, userId, productionId);
     const status = await findMembershipStatus(transaction, productionId, creatorId);
     if (status === 'requested') return activateMembership(transaction, productionId, creatorId);
     if (status) return;
 
     await lockCreator(transaction, creatorId);
-    const blockCount = await transaction.$count(
-      productions,
-      and(eq(productions.id, productionId), isProductionBlocked(creatorId)),
-    );
-    // An error would tell the owner about the block.
-    if (blockCount > 0) return;
+    if (await hasBlockedAny(transaction, creatorId, [productionId, ownerId])) return;
 
     await transaction
       .insert(productionMembers)
@@ -52,11 +58,7 @@ export function joinProduction(
     if (status === 'invited') return activateMembership(transaction, productionId, userId);
     if (status) return;
 
-    const blockCount = await transaction.$count(
-      blocks,
-      and(eq(blocks.userId, ownerId), eq(blocks.targetId, userId)),
-    );
-    if (blockCount > 0) return;
+    if (await hasBlockedAny(transaction, ownerId, [userId])) return;
 
     await transaction
       .insert(productionMembers)

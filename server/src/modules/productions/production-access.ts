@@ -1,15 +1,9 @@
-import { eq, sql, type SQL } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Transaction } from '../../db/client.ts';
-import { blocks, productions } from '../../db/schema/index.ts';
+import { productions } from '../../db/schema/index.ts';
 import { createNotFoundError, HttpError } from '../../http/errors.ts';
-import { hasReaction } from '../reactions/has-reaction.ts';
 
 type ProductionRow = typeof productions.$inferSelect;
-
-/** Whether the creator has blocked the production or its owner. For queries on `productions`. */
-export function isProductionBlocked(creatorId: string): SQL<boolean> {
-  return sql`(${hasReaction(blocks, creatorId, productions.id)} or ${hasReaction(blocks, creatorId, productions.ownerId)})`;
-}
 
 /** The lock guards the owner and the memberships, and is taken before any creator's. */
 export async function lockProduction(
