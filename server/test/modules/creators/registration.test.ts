@@ -1,7 +1,9 @@
 import { expect, it } from 'vitest';
+import { creatorProfiles } from '../../../src/db/schema/index.ts';
 import { createImageKey, createMany } from '../../support/catalog-factories.ts';
 import { getBody, getSortedStatuses } from '../../support/catalog-queries.ts';
 import { createCreator, createViewer } from '../../support/factories.ts';
+import { raceWrites } from '../../support/race-writes.ts';
 
 function registerCreator(user, values = {}) {
   return user.client
@@ -91,7 +93,9 @@ it('rejects a second registration', async () => {
 it('gives a name to one of several concurrent registrations', async () => {
   const viewers = await createMany(3, () => createViewer());
 
-  const responses = await Promise.all(viewers.map((viewer) => registerCreator(viewer)));
+  const responses = await raceWrites([creatorProfiles], () =>
+    viewers.map((viewer) => registerCreator(viewer)),
+  );
 
   expect(getSortedStatuses(responses)).toEqual([201, 409, 409]);
 });
@@ -99,8 +103,8 @@ it('gives a name to one of several concurrent registrations', async () => {
 it('registers a user once under concurrent requests', async () => {
   const viewer = await createViewer();
 
-  const responses = await createMany(3, (index) =>
-    registerCreator(viewer, { name: `Kumo ${index}` }),
+  const responses = await raceWrites([creatorProfiles], () =>
+    ['Kumo', 'Sora', 'Hoshi'].map((name) => registerCreator(viewer, { name })),
   );
 
   expect(getSortedStatuses(responses)).toEqual([201, 409, 409]);

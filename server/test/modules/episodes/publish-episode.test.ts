@@ -1,7 +1,9 @@
 import { describe, expect, it } from 'vitest';
+import { episodes } from '../../../src/db/schema/index.ts';
 import { createMany } from '../../support/catalog-factories.ts';
 import { getBody } from '../../support/catalog-queries.ts';
 import { createCreatorWithEpisode, createEpisode } from '../../support/factories.ts';
+import { raceWrites } from '../../support/race-writes.ts';
 import { createClient } from '../../support/test-server.ts';
 import { listNotifiedEpisodeIds } from './notification-jobs.ts';
 
@@ -33,18 +35,23 @@ describe('publishing', () => {
   it('notifies followers once under concurrent requests', async () => {
     const { creator, episode } = await createCreatorWithEpisode({ status: 'ready' });
 
-    await createMany(4, () => publishEpisode(creator, episode).expect(200));
+    await raceWrites([episodes], () => [
+      publishEpisode(creator, episode).expect(200),
+      publishEpisode(creator, episode).expect(200),
+    ]);
 
     expect(await listNotifiedEpisodeIds()).toEqual([episode.id]);
   });
 
   it('counts every episode of a series that is published concurrently', async () => {
     const { creator, series } = await createCreatorWithEpisode();
-    const episodes = await createMany(4, (index) =>
+    const readyEpisodes = await createMany(4, (index) =>
       createEpisode(series, { number: index + 2, status: 'ready' }),
     );
 
-    await Promise.all(episodes.map((episode) => publishEpisode(creator, episode)));
+    await raceWrites([episodes], () =>
+      readyEpisodes.map((episode) => publishEpisode(creator, episode)),
+    );
 
     expect((await getBody(creator.client, `/series/${series.id}`)).episodeCount).toBe(5);
   });

@@ -1,9 +1,11 @@
 import { describe, expect, it, onTestFinished } from 'vitest';
+import { episodes } from '../../../src/db/schema/index.ts';
 import { createJobQueue } from '../../../src/adapters/job-queue.ts';
 import { publishDueEpisodesJob } from '../../../src/modules/episodes/jobs.ts';
 import { DAY_MS, getPastDate, SECOND_MS } from '../../../src/time.ts';
 import { getBody } from '../../support/catalog-queries.ts';
 import { createCreatorWithEpisode } from '../../support/factories.ts';
+import { raceWrites } from '../../support/race-writes.ts';
 import { dependencies } from '../../support/test-server.ts';
 import { listNotifiedEpisodeIds } from './notification-jobs.ts';
 
@@ -95,7 +97,7 @@ describe('a scheduled release', () => {
   it('happens once when two workers and Publish run concurrently', async () => {
     const { creator, episode } = await createOverdueEpisode();
 
-    await Promise.all([
+    await raceWrites([episodes], () => [
       publishDueEpisodes(),
       publishDueEpisodes(),
       creator.client.post(`/episodes/${episode.id}/publish`).expect(200),

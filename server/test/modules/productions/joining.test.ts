@@ -1,5 +1,5 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { blocks, notifications } from '../../../src/db/schema/index.ts';
+import { blocks, notifications, productionMembers } from '../../../src/db/schema/index.ts';
 import { HOURLY_LIMITS } from '../../../src/http/rate-limits.ts';
 import { createMany, insertReaction } from '../../support/catalog-factories.ts';
 import { getIds, selectRows } from '../../support/catalog-queries.ts';
@@ -9,6 +9,7 @@ import {
   createProduction,
   createViewer,
 } from '../../support/factories.ts';
+import { raceWrites } from '../../support/race-writes.ts';
 import {
   getMembershipStatus,
   getProduction,
@@ -134,7 +135,7 @@ describe('a join request', () => {
   });
 
   it('makes a member together with a concurrent invite', async () => {
-    await Promise.all([
+    await raceWrites([productionMembers], () => [
       inviteCreator(owner, production, creator),
       joinProduction(creator, production),
     ]);

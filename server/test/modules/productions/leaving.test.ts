@@ -1,8 +1,9 @@
 import { describe, expect, it } from 'vitest';
-import { credits } from '../../../src/db/schema/index.ts';
+import { credits, productionMembers, productions } from '../../../src/db/schema/index.ts';
 import { createProductionWithMember } from '../../support/catalog-factories.ts';
 import { getBody, getIds, getSortedStatuses } from '../../support/catalog-queries.ts';
 import { addMember, createCreator, createSeries, insertRow } from '../../support/factories.ts';
+import { raceWrites } from '../../support/race-writes.ts';
 import {
   getMembershipStatus,
   getProduction,
@@ -114,7 +115,7 @@ describe('ownership', () => {
   it('stays with a member when its recipient leaves concurrently', async () => {
     const { owner, member, production } = await createProductionWithMember();
 
-    const responses = await Promise.all([
+    const responses = await raceWrites([productions, productionMembers], () => [
       transferOwnership(owner, production, member),
       removeMember(member, production, member),
     ]);

@@ -1,7 +1,9 @@
 import { expect, it } from 'vitest';
+import { productionMembers } from '../../../src/db/schema/index.ts';
 import { createMany } from '../../support/catalog-factories.ts';
 import { getSortedStatuses } from '../../support/catalog-queries.ts';
 import { addMember, createCreator, createProduction } from '../../support/factories.ts';
+import { raceWrites } from '../../support/race-writes.ts';
 import { getMembershipStatus, inviteCreator, joinProduction } from './membership-requests.ts';
 
 async function createCreatorInProductions(productionCount) {
@@ -59,7 +61,7 @@ it('holds the limit under concurrent acceptances', async () => {
   const creator = await createCreatorInProductions(8);
   const invites = await createMany(6, () => createPendingMembership(creator, 'invited'));
 
-  const responses = await Promise.all(
+  const responses = await raceWrites([productionMembers], () =>
     invites.map(({ production }) => joinProduction(creator, production)),
   );
 
@@ -69,7 +71,9 @@ it('holds the limit under concurrent acceptances', async () => {
 it('holds the limit under concurrent creations', async () => {
   const creator = await createCreatorInProductions(9);
 
-  const responses = await createMany(4, (index) => postProduction(creator, `Studio ${index}`));
+  const responses = await raceWrites([productionMembers], () =>
+    ['Kumo', 'Sora', 'Hoshi', 'Tsuki'].map((name) => postProduction(creator, name)),
+  );
 
   expect(getSortedStatuses(responses)).toEqual([201, 409, 409, 409]);
 });

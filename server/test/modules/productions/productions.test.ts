@@ -1,5 +1,13 @@
 import { describe, expect, it } from 'vitest';
-import { blocks, favorites, follows, likes, notifications } from '../../../src/db/schema/index.ts';
+import {
+  blocks,
+  favorites,
+  follows,
+  likes,
+  notifications,
+  productions,
+  series as seriesTable,
+} from '../../../src/db/schema/index.ts';
 import {
   createImageKey,
   createProductionWithMember,
@@ -14,6 +22,7 @@ import {
   createSeries,
   createViewer,
 } from '../../support/factories.ts';
+import { raceWrites } from '../../support/race-writes.ts';
 import { createClient, runJobs } from '../../support/test-server.ts';
 
 const postProduction = (user, values = {}) =>
@@ -159,7 +168,7 @@ describe('deleting', () => {
       owner: { type: 'production', id: production.id },
     };
 
-    const [deletion, creation] = await Promise.all([
+    const [deletion, creation] = await raceWrites([productions, seriesTable], () => [
       owner.client.delete(`/productions/${production.id}`),
       member.client.post('/series').send(series),
     ]);

@@ -8,6 +8,7 @@ import {
   createSeries,
   createViewer,
 } from '../../support/factories.ts';
+import { raceWrites } from '../../support/race-writes.ts';
 import { patchSeries, postSeries } from './series-requests.ts';
 
 it('creates a draft that the caller owns', async () => {
@@ -80,7 +81,7 @@ it('changes only the fields that are sent', async () => {
 it('keeps both of two concurrent edits to different fields', async () => {
   const { creator, series } = await createCreatorWithEpisode();
 
-  await Promise.all([
+  await raceWrites([seriesTable], () => [
     patchSeries(creator, series, { title: 'Day Train' }),
     patchSeries(creator, series, { tags: ['drama'] }),
   ]);
