@@ -1,0 +1,30 @@
+process.env.EXPO_PUBLIC_API_URL = 'http://api.test';
+// Keeps Node's fetch classes, which jest-expo otherwise replaces with stubs.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+
+const UNCOMPILED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@rn-primitives',
+  '@formatjs',
+  '@shopify/flash-list',
+  'standard-navigation',
+];
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: ['ios', 'android'].map((platform) => ({
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/test'],
+    setupFilesAfterEnv: [
+      '<rootDir>/test/support/mock-libraries.ts',
+      '<rootDir>/test/support/reset-state.ts',
+    ],
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+    transformIgnorePatterns: [`/node_modules/(?!(${UNCOMPILED_PACKAGES.join('|')}))`],
+    clearMocks: true,
+  })),
+};

@@ -1,0 +1,3 @@
+import { createPersistedStore } from './create-persisted-store';
+
+export const useWatchEventStore = createPersistedStore('watch-events', {});
