@@ -1,0 +1,22 @@
+import { registerRootComponent } from 'expo';
+import { openSettings } from 'expo-linking';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import AppRoot from '@/components/root/AppRoot';
+import { connectivity } from '@/native/connectivity';
+import { shareLink } from '@/native/share-link';
+import VerticalPager from '@/native/VerticalPager';
+import type { NativeModules } from '@/types/native-modules';
+
+const nativeModules: NativeModules = {
+  SafeAreaProvider,
+  VerticalPager,
+  connectivity,
+  shareLink,
+  openSettings,
+};
+
+void preventAutoHideAsync();
+registerRootComponent(() => (
+  <AppRoot context={require.context('./app')} nativeModules={nativeModules} />
+));
