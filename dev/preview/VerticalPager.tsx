@@ -1,0 +1,5 @@
+import type { VerticalPagerProps } from '@/types/vertical-pager';
+
+export default function VerticalPager({ initialIndex, children }: VerticalPagerProps) {
+  return children[initialIndex];
+}

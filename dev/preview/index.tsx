@@ -1,0 +1,37 @@
+import '@expo/metro-runtime';
+import './preview.css';
+import { registerRootComponent } from 'expo';
+import AppRoot from '@/components/root/AppRoot';
+import { showToast } from '@/services/toast';
+import { useSettingsStore } from '@/store/settings-store';
+import type { NativeModules } from '@/types/native-modules';
+import { connectivity } from './connectivity';
+import PhoneFrame from './PhoneFrame';
+import SafeAreaProvider from './SafeAreaProvider';
+import VerticalPager from './VerticalPager';
+
+const MAX_PHONE_WIDTH = 500;
+
+const nativeModules: NativeModules = {
+  SafeAreaProvider,
+  VerticalPager,
+  connectivity,
+  async shareLink({ url }) {
+    await navigator.clipboard.writeText(url);
+    showToast('Link copied. A phone opens its share sheet.');
+  },
+  async openSettings() {
+    showToast('A phone opens its Settings app.');
+  },
+};
+
+// Browsers refuse unmuted autoplay before the first gesture.
+useSettingsStore.persist.onFinishHydration(() => useSettingsStore.setState({ isMuted: true }));
+
+registerRootComponent(() =>
+  window.innerWidth > MAX_PHONE_WIDTH ? (
+    <PhoneFrame />
+  ) : (
+    <AppRoot context={require.context('../../app')} nativeModules={nativeModules} />
+  ),
+);
