@@ -1,5 +1,6 @@
 import type { StoreApi } from 'zustand';
 import { useFeedCacheStore } from './feed-cache-store';
+import { useFeedExclusionStore } from './feed-exclusion-store';
 import { useReactionStore } from './reaction-store';
 import { useRecentSearchStore } from './recent-search-store';
 import { useSessionStore } from './session-store';
@@ -27,6 +28,7 @@ export function resetStore<State>(store: StoreApi<State>): void {
 export function resetAccountStores(): void {
   resetStore(useSessionStore);
   resetStore(useFeedCacheStore);
+  resetStore(useFeedExclusionStore);
   resetStore(useReactionStore);
   resetStore(useRecentSearchStore);
   resetStore(useUploadStore);

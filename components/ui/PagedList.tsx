@@ -14,7 +14,7 @@ const ROW_GAP = 8;
 
 export interface PagedListProps<Item> extends Pick<
   FlashListProps<Item>,
-  'numColumns' | 'onScroll' | 'getItemType'
+  'numColumns' | 'onScroll' | 'getItemType' | 'initialScrollIndex'
 > {
   query: PagedQuery<Item>;
   /** Replaces `query.data`, for a list that hides items before the server has removed them. */
