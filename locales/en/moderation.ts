@@ -1,1 +1,61 @@
-export default {} as const;
+export default {
+  reasons: {
+    sexual: 'Sexual content',
+    violence: 'Graphic violence',
+    hate: 'Hate or harassment',
+    copyright: 'Copyright infringement',
+    not_anime: 'Not anime',
+    spam: 'Spam or a scam',
+    other: 'Something else',
+  },
+  report: {
+    title: 'Report episode',
+    description: 'What’s wrong with it? The creator won’t know who reported it.',
+    changeReason: 'Change',
+    noteLabel: 'Note (optional)',
+    notePlaceholder: 'What should the moderator look for?',
+    send: 'Send report',
+    sentTitle: 'Thanks for your report',
+    sentMessage:
+      'A moderator will review this episode. If three people report it, it’s hidden until then.',
+  },
+  block: {
+    block: 'Block',
+    blockNamed: 'Block {{name}}',
+    unblock: 'Unblock',
+    unblockNamed: 'Unblock {{name}}',
+    confirmTitle: 'Block {{name}}?',
+    confirmMessage:
+      'You’ll stop following them, and they won’t appear in your feeds, search, notifications or invites. They won’t be told. You can unblock them in Profile.',
+    blocked: '{{name}} is blocked.',
+    unblocked: '{{name}} is unblocked.',
+  },
+  blockedList: {
+    title: 'Blocked profiles',
+    emptyTitle: 'No one is blocked',
+    emptyMessage: 'Creators and productions you block are listed here, so you can unblock them.',
+    signInTitle: 'Choose who you see',
+    signInMessage: 'Sign in to see the creators and productions you’ve blocked.',
+  },
+  queue: {
+    title: 'Review queue',
+    description: 'Reported episodes, oldest first',
+    emptyTitle: 'Nothing to review',
+    emptyMessage: 'Episodes appear here as soon as someone reports them.',
+    checkAgain: 'Check again',
+    restrictedTitle: 'For moderators',
+    restrictedMessage: 'Reviewing reports takes a moderator’s account.',
+    hidden: 'Hidden',
+    visible: 'Not hidden',
+    play: 'Play {{title}}',
+    reportCount_one: '{{count}} report',
+    reportCount_other: '{{count}} reports',
+    restore: 'Restore',
+    keep: 'Keep',
+    remove: 'Remove',
+    removeTitle: 'Remove “{{title}}”?',
+    removeMessage:
+      'Viewers can never watch this episode again, and its creators see that it was removed. This can’t be undone.',
+    results: { restore: 'Reports dismissed. The episode is allowed.', remove: 'Episode removed.' },
+  },
+} as const;
