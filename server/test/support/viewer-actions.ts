@@ -50,9 +50,9 @@ export async function listAllIds(client, path, query = {}) {
   return [...ids, ...(await listAllIds(client, path, { ...query, cursor: body.nextCursor }))];
 }
 
-/** Calls `createItem(index)` `count` times, in sequence. */
-export async function createMany(count, createItem) {
-  const items = new Array(count);
-  for (let index = 0; index < count; index++) items[index] = await createItem(index);
-  return items;
+/** Awaits `runStep(index)` `count` times, and returns the results. */
+export async function repeatInSequence(count, runStep) {
+  const results = new Array(count);
+  for (let index = 0; index < count; index++) results[index] = await runStep(index);
+  return results;
 }

@@ -1,7 +1,7 @@
-import { and, arrayContains, desc, eq, gt, sql } from 'drizzle-orm';
+import { and, arrayContains, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Database } from '../../db/client.ts';
-import { episodes, series } from '../../db/schema/index.ts';
+import { series } from '../../db/schema/index.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { idSchema } from '../../http/field-schemas.ts';
 import {
@@ -21,10 +21,7 @@ const TRENDING_EPISODE_COUNT = 200;
 
 const trendingPositionSchema = z.tuple([z.int32(), idSchema]);
 
-export interface SeriesRow {
-  id: string;
-  tags: string[];
-}
+export type SeriesRow = { id: string; tags: string[] };
 
 /** Series by the likes that their episodes got in the last 7 days. */
 export async function findTrendingSeries(
@@ -33,23 +30,18 @@ export async function findTrendingSeries(
   { cursor }: { cursor?: string } = {},
 ): Promise<Page<SeriesRow>> {
   const position = decodeCursor(cursor, trendingPositionSchema);
-  const topEpisodes = db
-    .select({ seriesId: episodes.seriesId, recentLikeCount: episodes.recentLikeCount })
-    .from(episodes)
-    .where(and(episodes.isPublic, gt(episodes.recentLikeCount, 0)))
-    .orderBy(desc(episodes.recentLikeCount), desc(episodes.publishedAt), desc(episodes.id))
-    .limit(TRENDING_EPISODE_COUNT)
-    .as('top_episodes');
-  const score = sql<number>`sum(${topEpisodes.recentLikeCount})::int`;
-  const rows = await db
-    .select({ id: series.id, tags: series.tags, score })
-    .from(topEpisodes)
-    .innerJoin(series, eq(series.id, topEpisodes.seriesId))
-    .where(isSeriesListed(viewerId))
-    .groupBy(series.id)
-    .having(position && sql`(${score}, ${series.id}) < (${position[0]}, ${position[1]})`)
-    .orderBy(desc(score), desc(series.id))
-    .limit(PAGE_SIZE + 1);
+  const isAfterCursor = position && sql`(score, series_id) < (${position[0]}, ${position[1]})`;
+  // For a join instead of a subquery, PostgreSQL scans the whole series table.
+  const isListed = sql`(select ${isSeriesListed(viewerId)} from series where id = series_id)`;
+  const { rows } = await db.execute<SeriesRow & { score: number }>(sql`
+    with top_episodes as (
+      select series_id, recent_like_count from episodes where is_public and recent_like_count > 0
+      order by recent_like_count desc, published_at desc, id desc limit ${TRENDING_EPISODE_COUNT}),
+    scores as (
+      select series_id, sum(recent_like_count)::int as score from top_episodes group by series_id)
+    select series_id as id, score, (select tags from series where id = series_id)
+    from scores where ${and(isListed, isAfterCursor)}
+    order by score desc, series_id desc limit ${PAGE_SIZE + 1}`);
   return createPage(rows, PAGE_SIZE, (row) => [row.score, row.id]);
 }
 

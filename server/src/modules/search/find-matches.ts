@@ -10,7 +10,7 @@ const MIN_TYPO_QUERY_LENGTH = 4;
 /** "nigth" scores 0.5 against "night", and "nice" scores 0.4. */
 const MIN_WORD_SIMILARITY = 0.45;
 
-const positionSchema = z.object({ rank: z.int32(), id: idSchema });
+const positionSchema = z.strictObject({ rank: z.int32(), id: idSchema });
 
 type Match = { rank: number; id: string; followerCount: number; searchText: string };
 

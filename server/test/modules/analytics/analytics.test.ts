@@ -12,7 +12,7 @@ import {
   insertRow,
 } from '../../support/factories.ts';
 import {
-  createMany,
+  repeatInSequence,
   getTarget,
   postTarget,
   postWatchEvent,
@@ -41,7 +41,7 @@ describe('a known history', () => {
   // 1 completed. Aoi and Ben continued to episode 2, Chie saw it first, and Dai skipped it.
   beforeEach(async () => {
     secondEpisode = await createEpisode(series, { publishedAt: getPastDay(5) });
-    const [aoi, ben, chie, dai] = await createMany(4, () => createViewer());
+    const [aoi, ben, chie, dai] = await repeatInSequence(4, () => createViewer());
     const events = [
       [dai, episode, 60, 28],
       [aoi, episode, 60, 27],

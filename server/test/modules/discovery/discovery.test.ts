@@ -3,7 +3,7 @@ import { getPastDate, HOUR_MS } from '../../../src/time.ts';
 import { createCreatorWithEpisode, createEpisode, createViewer } from '../../support/factories.ts';
 import { createClient } from '../../support/test-server.ts';
 import {
-  createMany,
+  repeatInSequence,
   listAllIds,
   postTarget,
   postWatchEvent,
@@ -58,7 +58,7 @@ it('orders tags by frequency', async () => {
 it.each(['/discovery/series?list=trending', '/discovery/series?list=new', '/discovery/tags/mecha'])(
   'pages through %s',
   async (path) => {
-    const expectedSeries = await createMany(23, (index) =>
+    const expectedSeries = await repeatInSequence(23, (index) =>
       publishSeries({ recentLikeCount: 50 - index, ageHours: index, tags: ['mecha'] }),
     );
 

@@ -8,7 +8,7 @@ import {
   createViewer,
 } from '../../support/factories.ts';
 import {
-  createMany,
+  repeatInSequence,
   deleteTarget,
   listAllIds,
   postTarget,
@@ -66,7 +66,7 @@ it('lists favorites of all three types, newest first', async () => {
 });
 
 it('pages through follows', async () => {
-  const creators = await createMany(23, () => createCreator());
+  const creators = await repeatInSequence(23, () => createCreator());
   for (const target of creators) await postTarget(viewer, '/follows', target);
 
   const ids = await listAllIds(viewer.client, '/me/follows');
@@ -105,7 +105,7 @@ describe('history', () => {
 
   it('pages through entries that have the same time', async () => {
     const at = getPastDate(HOUR_MS);
-    const episodes = await createMany(23, () => createEpisode(series));
+    const episodes = await repeatInSequence(23, () => createEpisode(series));
     for (const watched of episodes) await postWatchEvent(viewer, watched, 10, { at });
 
     const ids = await listHistory(viewer);

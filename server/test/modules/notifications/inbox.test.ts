@@ -8,7 +8,7 @@ import {
   insertRow,
 } from '../../support/factories.ts';
 import {
-  createMany,
+  repeatInSequence,
   listAllIds,
   postTarget,
   updateEpisodeRow,
@@ -48,7 +48,7 @@ async function getInbox() {
 }
 
 it('pages through notifications, newest first', async () => {
-  const expected = await createMany(23, (index) =>
+  const expected = await repeatInSequence(23, (index) =>
     createEpisodeNotification({ createdAt: getPastDate(index * HOUR_MS) }),
   );
 
@@ -113,7 +113,7 @@ describe('marking as read', () => {
     [{}, 0],
     [{ ids: [] }, 2],
   ])('with the body %j leaves %i of 2 unread', async (body, expectedCount) => {
-    await createMany(2, () => createEpisodeNotification());
+    await repeatInSequence(2, () => createEpisodeNotification());
 
     await recipient.client.post('/notifications/read').send(body).expect(204);
 

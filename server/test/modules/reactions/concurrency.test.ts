@@ -3,7 +3,7 @@ import * as tables from '../../../src/db/schema/index.ts';
 import { createCreatorWithEpisode, createViewer } from '../../support/factories.ts';
 import { dependencies } from '../../support/test-server.ts';
 import {
-  createMany,
+  repeatInSequence,
   deleteTarget,
   getTagWeights,
   postTarget,
@@ -16,7 +16,7 @@ import { findIncorrectCounts } from './reaction-fixtures.ts';
 async function toggleLikes(viewers, episode, toggleCount) {
   const responses = await Promise.all(
     viewers.map((viewer) =>
-      createMany(toggleCount, (index) =>
+      repeatInSequence(toggleCount, (index) =>
         (index % 2 === 0 ? postTarget : deleteTarget)(viewer, '/likes', episode),
       ),
     ),
@@ -30,7 +30,7 @@ function countServerErrors(responses) {
 
 it('keeps the count equal to the rows while 16 users toggle a like on one episode', async () => {
   const { episode } = await createCreatorWithEpisode({}, { tags: ['mecha'] });
-  const viewers = await createMany(16, () => createViewer());
+  const viewers = await repeatInSequence(16, () => createViewer());
 
   const responses = await toggleLikes(viewers, episode, 11);
 
@@ -50,7 +50,9 @@ it('applies concurrent duplicates of a like once', async () => {
 });
 
 it('loses no tag weight update when one user likes, follows and watches concurrently', async () => {
-  const catalog = await createMany(8, () => createCreatorWithEpisode({}, { tags: ['mecha'] }));
+  const catalog = await repeatInSequence(8, () =>
+    createCreatorWithEpisode({}, { tags: ['mecha'] }),
+  );
   const viewer = await createViewer();
 
   await Promise.all(
@@ -66,7 +68,7 @@ it('loses no tag weight update when one user likes, follows and watches concurre
 
 it('keeps the counts correct while the creator toggles the visibility', async () => {
   const { creator, episode } = await createCreatorWithEpisode();
-  const viewers = await createMany(8, () => createViewer());
+  const viewers = await repeatInSequence(8, () => createViewer());
   const toggleVisibility = (index) =>
     creator.client
       .patch(`/episodes/${episode.id}`)
@@ -75,7 +77,7 @@ it('keeps the counts correct while the creator toggles the visibility', async ()
 
   const responses = await Promise.all([
     toggleLikes(viewers, episode, 9),
-    createMany(6, toggleVisibility),
+    repeatInSequence(6, toggleVisibility),
   ]);
 
   expect(countServerErrors(responses)).toBe(0);
@@ -84,7 +86,7 @@ it('keeps the counts correct while the creator toggles the visibility', async ()
 
 it('leaves no like behind when the series is deleted during likes', async () => {
   const { creator, series, episode } = await createCreatorWithEpisode();
-  const viewers = await createMany(8, () => createViewer());
+  const viewers = await repeatInSequence(8, () => createViewer());
 
   const responses = await Promise.all([
     toggleLikes(viewers, episode, 5),
@@ -97,7 +99,7 @@ it('leaves no like behind when the series is deleted during likes', async () => 
 
 it('keeps the counts correct when accounts are deleted during their likes', async () => {
   const { episode } = await createCreatorWithEpisode({}, { tags: ['mecha'] });
-  const viewers = await createMany(4, () => createViewer());
+  const viewers = await repeatInSequence(4, () => createViewer());
 
   const responses = await Promise.all([
     toggleLikes(viewers, episode, 5),

@@ -8,11 +8,11 @@ import {
   createViewer,
 } from '../../support/factories.ts';
 import { createClient } from '../../support/test-server.ts';
-import { createMany, listAllIds, postTarget } from '../../support/viewer-actions.ts';
+import { repeatInSequence, listAllIds, postTarget } from '../../support/viewer-actions.ts';
 
 async function publishTitles(titles, values = {}) {
   const creator = await createCreator();
-  return createMany(titles.length, async (index) => {
+  return repeatInSequence(titles.length, async (index) => {
     const series = await createSeries(creator, { title: titles[index], ...values });
     await createEpisode(series);
     return series;
