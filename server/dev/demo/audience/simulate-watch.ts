@@ -3,7 +3,7 @@ import type { DemoSeries } from '../catalog/types.ts';
 import type { DemoViewer } from './viewers.ts';
 
 const FAN = { startFactor: 1, meanProgress: 8, maxEnthusiasm: 1 };
-const CASUAL_VIEWER = { startFactor: 0.6, meanProgress: 1.2, maxEnthusiasm: 0.55 };
+const CASUAL_VIEWER = { startFactor: 0.4, meanProgress: 0.8, maxEnthusiasm: 0.55 };
 const MEAN_WATCH_DELAY_DAYS = 1.5;
 const EPISODE_INTERVAL_DAYS = 0.001;
 

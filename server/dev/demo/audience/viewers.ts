@@ -22,7 +22,7 @@ export function getAudienceEmail(index: number): string {
   return `audience${index + 1}@hitokoma.test`;
 }
 
-export const demoViewers: DemoViewer[] = [
+export const testViewers: DemoViewer[] = [
   {
     ...TEST_LOGINS.viewer,
     favoriteTags: ['fantasy', 'romance'],
@@ -33,6 +33,10 @@ export const demoViewers: DemoViewer[] = [
     favoriteTags: ['sci-fi', 'mystery'],
     progressBySeries: { saturn: 1.5, anchovy: 2, garden: 1 },
   },
+];
+
+export const demoViewers: DemoViewer[] = [
+  ...testViewers,
   ...Array.from({ length: AUDIENCE_SIZE }, (_, index) => ({
     email: getAudienceEmail(index),
     displayName: `Viewer ${index + 1}`,

@@ -1,12 +1,23 @@
 import type { Dependencies } from '../../../src/dependencies.ts';
 import { reportEpisode } from '../../../src/modules/moderation/report-episode.ts';
+import {
+  listNotifications,
+  markNotificationsRead,
+} from '../../../src/modules/notifications/inbox.ts';
 import { addReaction } from '../../../src/modules/reactions/change-reaction.ts';
 import { recordWatchEvent } from '../../../src/modules/watch-events/record-watch-event.ts';
 import { DAY_MS, getPastDate } from '../../../src/time.ts';
 import { simulateWatch } from '../audience/simulate-watch.ts';
-import { demoViewers, getAudienceEmail, type DemoViewer } from '../audience/viewers.ts';
+import {
+  demoViewers,
+  getAudienceEmail,
+  testViewers,
+  type DemoViewer,
+} from '../audience/viewers.ts';
 import { getUserId } from './seed-accounts.ts';
 import type { SeededEpisode } from './seed-episode-media.ts';
+
+const UNREAD_NOTIFICATION_COUNT = 3;
 
 /** Viewers react to the series and its owner after episode 1. */
 function listPossibleReactions({ id, number, series }: SeededEpisode) {
@@ -63,5 +74,14 @@ export async function seedActivity(
   for (const [index, report] of (episode.reports ?? []).entries()) {
     const reporterId = await getUserId(dependencies.db, getAudienceEmail(index));
     await reportEpisode(dependencies, reporterId, { ...report, episodeId: episode.id });
+  }
+}
+
+export async function markOlderNotificationsRead(dependencies: Dependencies): Promise<void> {
+  for (const { email } of testViewers) {
+    const userId = await getUserId(dependencies.db, email);
+    const { items } = await listNotifications(dependencies, userId);
+    const olderIds = items.slice(UNREAD_NOTIFICATION_COUNT).map(({ id }) => id);
+    await markNotificationsRead(dependencies.db, userId, olderIds);
   }
 }

@@ -4,6 +4,7 @@ import { expireRecentLikesJob } from '../../../src/modules/reactions/jobs.ts';
 import { trainRerankerJob } from '../../../src/modules/recommendations/jobs.ts';
 import { catalog } from '../catalog/index.ts';
 import { seedAccounts } from './seed-accounts.ts';
+import { markOlderNotificationsRead } from './seed-activity.ts';
 import { seedEpisode } from './seed-episode.ts';
 import { seedProfiles } from './seed-profiles.ts';
 import { seedSeries } from './seed-series.ts';
@@ -50,6 +51,7 @@ export async function seedDemo(dependencies: Dependencies): Promise<void> {
   await seedAccounts(db);
   await seedProfiles(dependencies);
   await seedCatalog(dependencies);
+  await markOlderNotificationsRead(dependencies);
   await expireRecentLikesJob.run(dependencies, {});
   await trainRerankerJob.run(dependencies, {});
   await db.execute(sql`create schema ${sql.identifier(MARKER_SCHEMA_NAME)}`);

@@ -17,11 +17,11 @@ export const fortyFathoms: DemoSeries = {
   ],
   coverScene: 'fathoms-1',
   durationSec: 10,
-  popularity: 0.65,
+  popularity: 0.85,
   episodes: [
     {
       title: "Grandmother's Chart",
-      releaseDay: -21,
+      releaseDay: -6.2,
       subtitles: {
         en: ["It's a star chart. I checked twice.", 'So why does it point down?'],
         ja: ['これは星図。二回も確かめた。', 'なのに、どうして下を指してるの？'],
@@ -29,7 +29,7 @@ export const fortyFathoms: DemoSeries = {
     },
     {
       title: 'The Jellyfish Nebula',
-      releaseDay: -10,
+      releaseDay: -4.8,
       subtitles: {
         en: ['Lights ahead. Hundreds of them.', "They're exactly where she drew them."],
         ja: ['前方に光。何百もある。', 'おばあちゃんが描いたとおりの場所だ。'],

@@ -16,7 +16,7 @@ export const koiWeather: DemoSeries = {
     { role: 'music', creator: 'kei' },
     { role: 'voice', freeName: 'Hina Morisaki' },
   ],
-  coverScene: 'koi-1',
+  coverScene: 'koi-2',
   durationSec: 8,
   popularity: 1,
   episodes: [

@@ -13,13 +13,13 @@ export const learnerWitch: DemoSeries = {
     { role: 'other', creator: 'mio' },
     { role: 'voice', freeName: 'Koharu Nishino' },
   ],
-  coverScene: 'witch-1',
+  coverScene: 'witch-2',
   durationSec: 8,
   popularity: 0.75,
   episodes: [
     {
       title: 'Mirror, Signal, Levitate',
-      releaseDay: -20,
+      releaseDay: -6.5,
       subtitles: {
         en: ["That went well, don't you think?", 'The tower was already leaning.'],
         ja: ['今の、うまくいきましたよね？', 'あの塔は元から傾いてました。'],
@@ -27,7 +27,7 @@ export const learnerWitch: DemoSeries = {
     },
     {
       title: 'Two Minor Faults',
-      releaseDay: -13,
+      releaseDay: -4.2,
       subtitles: {
         en: ['A fault? For what?', 'Screaming counts as a signal!'],
         ja: ['減点？どうして？', '悲鳴だって合図のうちです！'],
@@ -36,7 +36,7 @@ export const learnerWitch: DemoSeries = {
     },
     {
       title: 'Emergency Stop',
-      releaseDay: -6,
+      releaseDay: -1.5,
       subtitles: {
         en: ["I'm flying! I'm really flying!", 'Which end is the brake?'],
         ja: ['飛んでる！ほんとに飛んでる！', 'ブレーキって、どっち側？'],
