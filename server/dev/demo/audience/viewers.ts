@@ -6,7 +6,7 @@ const TASTES = [
   ['fantasy', 'romance'],
   ['sci-fi', 'mystery'],
   ['slice of life', 'drama'],
-  ['comedy', 'animals'],
+  ['comedy', 'mystery'],
   ['adventure', 'summer'],
 ];
 

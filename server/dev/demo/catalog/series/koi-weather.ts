@@ -18,7 +18,7 @@ export const koiWeather: DemoSeries = {
   ],
   coverScene: 'koi-2',
   durationSec: 8,
-  popularity: 1,
+  popularity: 0.78,
   episodes: [
     {
       title: 'Sunny, with a Chance of Koi',

@@ -15,7 +15,7 @@ export const learnerWitch: DemoSeries = {
   ],
   coverScene: 'witch-2',
   durationSec: 8,
-  popularity: 0.75,
+  popularity: 0.58,
   episodes: [
     {
       title: 'Mirror, Signal, Levitate',

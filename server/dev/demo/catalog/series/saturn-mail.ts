@@ -16,7 +16,7 @@ export const saturnMail: DemoSeries = {
   ],
   coverScene: 'saturn-1',
   durationSec: 8,
-  popularity: 0.8,
+  popularity: 0.7,
   episodes: [
     {
       title: 'Postage Due',
