@@ -4,6 +4,7 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import AppRoot from '@/components/root/AppRoot';
 import { connectivity } from '@/native/connectivity';
+import { openDeepLink } from '@/native/open-deep-link';
 import { shareLink } from '@/native/share-link';
 import VerticalPager from '@/native/VerticalPager';
 import type { NativeModules } from '@/types/native-modules';
@@ -13,6 +14,7 @@ const nativeModules: NativeModules = {
   VerticalPager,
   connectivity,
   shareLink,
+  openDeepLink,
   openSettings,
 };
 

@@ -1,3 +1,4 @@
+import type { Href } from 'expo-router';
 import type { ComponentType, PropsWithChildren } from 'react';
 import type { VerticalPagerProps } from './vertical-pager';
 
@@ -23,5 +24,7 @@ export interface NativeModules {
   VerticalPager: ComponentType<VerticalPagerProps>;
   connectivity: Connectivity;
   shareLink: (link: SharedLink) => Promise<void>;
+  /** Opens a route of the app through its URL scheme. */
+  openDeepLink: (path: Extract<Href, string>) => Promise<void>;
   openSettings: () => Promise<void>;
 }

@@ -1,6 +1,7 @@
 import '@expo/metro-runtime';
 import './preview.css';
 import { registerRootComponent } from 'expo';
+import { router } from 'expo-router';
 import AppRoot from '@/components/root/AppRoot';
 import { showToast } from '@/services/toast';
 import { useSettingsStore } from '@/store/settings-store';
@@ -20,6 +21,8 @@ const nativeModules: NativeModules = {
     await navigator.clipboard.writeText(url);
     showToast('Link copied. A phone opens its share sheet.');
   },
+  // Opening a URL would reload the page.
+  openDeepLink: async (path) => router.push(path),
   async openSettings() {
     showToast('A phone opens its Settings app.');
   },

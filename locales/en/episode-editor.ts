@@ -1,1 +1,30 @@
-export default {} as const;
+export default {
+  statusLabels: {
+    compressing: 'Compressing · {{percent}}',
+    uploading: 'Uploading · {{percent}}',
+    paused: 'Upload paused · {{percent}}',
+    incomplete: 'Upload not finished',
+    processing: 'Processing',
+    failed: 'Failed',
+    ready: 'Ready to publish',
+    scheduled: 'Releases {{time}}',
+    published: 'Published',
+    private: 'Private',
+    hidden: 'Under review',
+    removed: 'Removed',
+  },
+  statusSummaries: {
+    compressing: 'Compressing episode {{number}} · {{percent}}',
+    uploading: 'Uploading episode {{number}} · {{percent}}',
+    paused: 'Episode {{number}} upload paused · {{percent}}',
+    incomplete: 'Episode {{number}} upload not finished',
+    processing: 'Processing episode {{number}}',
+    failed: 'Episode {{number}} failed',
+    ready: 'Episode {{number}} is ready to publish',
+    scheduled: 'Episode {{number}} on {{time}}',
+    published: 'Episode {{number}} is published',
+    private: 'Episode {{number}} is private',
+    hidden: 'Episode {{number}} · Under review',
+    removed: 'Episode {{number}} · Removed',
+  },
+} as const;

@@ -1,5 +1,6 @@
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { createStore } from 'zustand';
+import { openDeepLink } from '@/native/open-deep-link';
 import VerticalPager from '@/native/VerticalPager';
 
 export const fakeConnectivity = createStore(() => ({ isOnline: true, isCellular: false }));
@@ -15,5 +16,6 @@ export const fakeNativeModules = {
     refresh: jest.fn(),
   },
   shareLink: jest.fn(async () => {}),
+  openDeepLink,
   openSettings: jest.fn(async () => {}),
 };
