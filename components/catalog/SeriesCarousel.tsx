@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import SectionHeader from '@/components/ui/SectionHeader';
+import { StyleSheet, View } from 'react-native';
+import HorizontalRow from '@/components/ui/HorizontalRow';
 import Skeleton from '@/components/ui/Skeleton';
-import { SCREEN_MARGIN } from '@/constants/theme';
 import type { SeriesSummary } from '@/types/api';
 import SeriesCard from './SeriesCard';
 import SeriesCardPlaceholder from './SeriesCardPlaceholder';
+
+const CARD_GAP = 12;
 
 interface SeriesCarouselProps {
   title: string;
@@ -20,37 +21,28 @@ export default function SeriesCarousel({ title, seriesList, onSeeAll }: SeriesCa
   if (seriesList?.length === 0) return null;
 
   return (
-    <View>
-      <SectionHeader
-        title={title}
-        action={onSeeAll && { label: t('common.actions.seeAll'), onPress: onSeeAll }}
-        style={styles.margins}
-      />
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.margins, styles.cards]}
-      >
-        {seriesList?.map((series) => (
-          <View key={series.id} style={styles.card}>
-            <SeriesCard series={series} />
-          </View>
-        ))}
-        {!seriesList && (
-          <Skeleton style={styles.cards}>
-            <SeriesCardPlaceholder style={styles.card} />
-            <SeriesCardPlaceholder style={styles.card} />
-            <SeriesCardPlaceholder style={styles.card} />
-          </Skeleton>
-        )}
-      </ScrollView>
-    </View>
+    <HorizontalRow
+      title={title}
+      action={onSeeAll && { label: t('common.actions.seeAll'), onPress: onSeeAll }}
+      gap={CARD_GAP}
+    >
+      {seriesList?.map((series) => (
+        <View key={series.id} style={styles.card}>
+          <SeriesCard series={series} />
+        </View>
+      ))}
+      {!seriesList && (
+        <Skeleton style={styles.cards}>
+          <SeriesCardPlaceholder style={styles.card} />
+          <SeriesCardPlaceholder style={styles.card} />
+          <SeriesCardPlaceholder style={styles.card} />
+        </Skeleton>
+      )}
+    </HorizontalRow>
   );
 }
 
 const styles = StyleSheet.create({
-  margins: { paddingHorizontal: SCREEN_MARGIN },
-  cards: { flexDirection: 'row', gap: 12 },
+  cards: { flexDirection: 'row', gap: CARD_GAP },
   card: { width: 148 },
 });

@@ -29,6 +29,8 @@ export interface PagedListProps<Item> extends Pick<
   gap?: number;
   /** False when the screen shows a QueryBanner itself. */
   hasBanner?: boolean;
+  /** Replaces `query.refetch` on a pull, for a header that shows another query. */
+  onRefresh?: () => Promise<unknown>;
 }
 
 /** A virtualized list that renders every state of its query, refreshes on a pull and loads more at the end. */
@@ -42,6 +44,7 @@ export default function PagedList<Item extends { id: string }>({
   footer,
   gap = ROW_GAP,
   hasBanner = true,
+  onRefresh = query.refetch,
   ...listProps
 }: PagedListProps<Item>) {
   const { colors } = useTheme();
@@ -89,7 +92,7 @@ export default function PagedList<Item extends { id: string }>({
         }
         onEndReached={loadNextPage}
         onEndReachedThreshold={1}
-        refreshControl={<PullToRefresh onRefresh={query.refetch} />}
+        refreshControl={<PullToRefresh onRefresh={onRefresh} />}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
