@@ -1,1 +1,49 @@
-export default {} as const;
+export default {
+  signedOutTitle: 'Keep what you love',
+  signedOutMessage: 'Sign in to save favorites and likes, and to pick up where you left off.',
+  removeNamed: 'Remove {{name}}',
+  unfollow: 'Unfollow',
+  unfollowNamed: 'Unfollow {{name}}',
+  openFeed: 'Open the feed',
+  openSearch: 'Find a series',
+  favorites: {
+    title: 'Favorites',
+    emptyTitle: 'No favorites yet',
+    emptyMessage: 'Tap the bookmark on a series, creator or production to keep it here.',
+  },
+  liked: {
+    title: 'Liked',
+    emptyTitle: 'No liked episodes yet',
+    emptyMessage: 'Double-tap an episode you love and it will be kept here.',
+  },
+  history: {
+    title: 'History',
+    heading: 'Recently watched',
+    emptyTitle: 'No watch history',
+    emptyMessage: 'Episodes you watch are listed here, so you can get back to them.',
+    clear: 'Clear history',
+    clearTitle: 'Clear your history?',
+    clearMessage:
+      'Your watched marks and your place in every series will be lost. Likes and favorites stay.',
+    clearConfirm: 'Clear',
+  },
+  follows: {
+    title: 'Following',
+    emptyTitle: 'Not following anyone yet',
+    emptyMessage: 'Follow series, creators and productions to hear about new episodes.',
+    signedOutTitle: 'Follow what you love',
+    signedOutMessage: 'Sign in to follow series, creators and productions.',
+  },
+  watchTime: {
+    title: 'Watch time',
+    lastWeek: 'Last 7 days',
+    summary: '{{today}} today · {{average}} a day on average',
+    allTime: 'All time',
+    watched: 'Watched',
+    finished: 'Episodes finished',
+    emptyTitle: 'No watch time yet',
+    emptyMessage: 'Watch an episode and your week will take shape here.',
+    signedOutTitle: 'See your week in anime',
+    signedOutMessage: 'Sign in to see how much you watch each day.',
+  },
+} as const;

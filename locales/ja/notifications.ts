@@ -1,4 +1,15 @@
 import type en from '@/locales/en/notifications';
 import type { Translation } from '@/types/translation';
 
-export default {} satisfies Translation<typeof en>;
+export default {
+  title: 'お知らせ',
+  unread: '未読',
+  unreadCount: '未読{{count, compact}}件',
+  markAllRead: 'すべて既読にする',
+  newEpisode: '第{{number}}話「{{title}}」が公開されました',
+  invite: 'プロダクションへの招待が届きました',
+  emptyTitle: 'お知らせはまだありません',
+  emptyMessage: 'フォロー中のシリーズやクリエイターの新着エピソードがここに届きます。',
+  signedOutTitle: '最新話を見逃さない',
+  signedOutMessage: 'ログインすると、フォロー中のシリーズやクリエイターの新着情報が届きます。',
+} satisfies Translation<typeof en>;

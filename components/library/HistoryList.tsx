@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import SectionHeader from '@/components/ui/SectionHeader';
+import { SCREEN_MARGIN } from '@/constants/theme';
+import { useClearHistory, useHistoryList } from '@/hooks/library/use-library-lists';
+import LibraryList from './LibraryList';
+
+export default function HistoryList() {
+  const { t } = useTranslation();
+  const list = useHistoryList();
+  const confirmClearHistory = useClearHistory();
+  const header = (
+    <SectionHeader
+      title={t('library.history.heading')}
+      action={{ label: t('library.history.clear'), onPress: confirmClearHistory }}
+      style={styles.header}
+    />
+  );
+
+  return (
+    <LibraryList listName="history" header={list.items?.length ? header : undefined} {...list} />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: SCREEN_MARGIN },
+});
