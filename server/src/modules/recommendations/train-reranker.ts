@@ -2,28 +2,44 @@ import { sql } from 'drizzle-orm';
 import type { Database, Transaction } from '../../db/client.ts';
 import { rerankerModels, series, seriesStatistics } from '../../db/schema/index.ts';
 import type { FeatureVector } from './features.ts';
-import { loadLatestInteractions, type Interaction } from './interactions.ts';
 import { createExamples } from './training/create-examples.ts';
 import { fitLogisticRegression } from './training/logistic-regression.ts';
-import { buildWatchGraph, findNeighbors, type SeriesNode } from './training/watch-graph.ts';
+import {
+  countInteractions,
+  readInteractions,
+  type Interaction,
+} from './training/read-interactions.ts';
+import {
+  addInteraction,
+  createWatchGraph,
+  findNeighbors,
+  type SeriesNode,
+} from './training/watch-graph.ts';
 
-/** Bounds the memory of a run. */
-const MAX_INTERACTION_COUNT = 1_000_000;
 /** The newest interactions, this fraction of all, give the labels. The rest give the features. */
 const LABEL_FRACTION = 1 / 8;
 const MIN_POSITIVE_EXAMPLE_COUNT = 5;
 const INSERT_BATCH_SIZE = 200;
 
-/** Returns null when `interactions`, which is newest first, has too few positive labels. */
+/** Returns null when there are too few positive labels. */
 async function fitCoefficients(
-  interactions: Interaction[],
+  db: Database,
   tagsBySeriesId: Map<string, string[]>,
 ): Promise<FeatureVector | null> {
-  const labelCount = Math.floor(interactions.length * LABEL_FRACTION);
-  const cutoff = interactions[labelCount];
-  if (!cutoff) return null;
-  const graph = buildWatchGraph(interactions.slice(labelCount), tagsBySeriesId, cutoff.timeMs);
-  const examples = await createExamples(graph, interactions.slice(0, labelCount));
+  const labelCount = Math.floor((await countInteractions(db)) * LABEL_FRACTION);
+  const laterInteractions: Interaction[] = [];
+  const earlierGraph = createWatchGraph(tagsBySeriesId);
+  let cutoffMs: number | undefined;
+  await readInteractions(db, (interaction) => {
+    if (laterInteractions.length < labelCount) {
+      laterInteractions.push(interaction);
+    } else {
+      cutoffMs ??= interaction.timeMs;
+      addInteraction(earlierGraph, interaction, cutoffMs);
+    }
+  });
+
+  const examples = await createExamples(earlierGraph, laterInteractions);
   const positiveCount = examples.filter(({ isPositive }) => isPositive).length;
   return positiveCount < MIN_POSITIVE_EXAMPLE_COUNT ? null : fitLogisticRegression(examples);
 }
@@ -46,12 +62,12 @@ async function replaceStatistics(transaction: Transaction, nodes: SeriesNode[]):
 
 /** Stores the series statistics and, given enough data, a new model. Returns its coefficients. */
 export async function trainReranker(db: Database, now = new Date()): Promise<FeatureVector | null> {
-  const interactions = await loadLatestInteractions(db, MAX_INTERACTION_COUNT);
   const seriesRows = await db.select({ id: series.id, tags: series.tags }).from(series);
   const tagsBySeriesId = new Map(seriesRows.map(({ id, tags }) => [id, tags]));
 
-  const coefficients = await fitCoefficients(interactions, tagsBySeriesId);
-  const graph = buildWatchGraph(interactions, tagsBySeriesId, now.getTime());
+  const coefficients = await fitCoefficients(db, tagsBySeriesId);
+  const graph = createWatchGraph(tagsBySeriesId);
+  await readInteractions(db, (interaction) => addInteraction(graph, interaction, now.getTime()));
 
   await db.transaction(async (transaction) => {
     // This lock mode waits for a concurrent run, and lets feed requests read the previous rows.

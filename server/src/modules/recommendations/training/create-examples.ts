@@ -1,6 +1,6 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { computeFeatures } from '../features.ts';
-import type { Interaction } from '../interactions.ts';
+import type { Interaction } from './read-interactions.ts';
 import type { Example } from './logistic-regression.ts';
 import { findNeighbors, type SeriesNode, type ViewerNode, type WatchGraph } from './watch-graph.ts';
 

@@ -1,6 +1,7 @@
 import { DAY_MS } from '../../../time.ts';
-import { MAX_POSITIVES_PER_VIEWER, type Interaction } from '../interactions.ts';
+import { MAX_POSITIVES_PER_VIEWER } from '../interactions.ts';
 import { TAG_WEIGHT_DELTAS } from '../tag-weights.ts';
+import type { Interaction } from './read-interactions.ts';
 
 const TRENDING_WINDOW_MS = 7 * DAY_MS;
 const NEIGHBOR_COUNT = 100;
@@ -25,34 +26,36 @@ export interface SeriesNode {
 export interface WatchGraph {
   viewers: Map<string, ViewerNode>;
   series: Map<string, SeriesNode>;
+  tagsBySeriesId: Map<string, string[]>;
 }
 
-/** The graph as it was at `endTimeMs`. `interactions` is newest first, and ends there. */
-export function buildWatchGraph(
-  interactions: Interaction[],
-  tagsBySeriesId: Map<string, string[]>,
+export function createWatchGraph(tagsBySeriesId: Map<string, string[]>): WatchGraph {
+  return { viewers: new Map(), series: new Map(), tagsBySeriesId };
+}
+
+/** Interactions must be added newest first. The trending window ends at `endTimeMs`. */
+export function addInteraction(
+  graph: WatchGraph,
+  interaction: Interaction,
   endTimeMs: number,
-): WatchGraph {
-  const graph: WatchGraph = { viewers: new Map(), series: new Map() };
-  for (const { userId, seriesId, outcome, isPositive, timeMs } of interactions) {
-    const viewer = graph.viewers.get(userId) ?? createViewerNode();
-    const series =
-      graph.series.get(seriesId) ?? createSeriesNode(seriesId, tagsBySeriesId.get(seriesId));
-    graph.viewers.set(userId, viewer);
-    graph.series.set(seriesId, series);
+): void {
+  const { userId, seriesId, outcome, isPositive, timeMs } = interaction;
+  const viewer = graph.viewers.get(userId) ?? createViewerNode();
+  const series =
+    graph.series.get(seriesId) ?? createSeriesNode(seriesId, graph.tagsBySeriesId.get(seriesId));
+  graph.viewers.set(userId, viewer);
+  graph.series.set(seriesId, series);
 
-    for (const tag of series.tags) {
-      viewer.tagWeights.set(tag, (viewer.tagWeights.get(tag) ?? 0) + TAG_WEIGHT_DELTAS[outcome]);
-    }
-
-    if (!isPositive || viewer.positiveCount === MAX_POSITIVES_PER_VIEWER) continue;
-    viewer.positiveCount++;
-    if (viewer.positiveSeries.has(series)) continue;
-    viewer.positiveSeries.add(series);
-    series.positiveViewers.push(viewer);
-    if (timeMs > endTimeMs - TRENDING_WINDOW_MS) series.trendingCount++;
+  for (const tag of series.tags) {
+    viewer.tagWeights.set(tag, (viewer.tagWeights.get(tag) ?? 0) + TAG_WEIGHT_DELTAS[outcome]);
   }
-  return graph;
+
+  if (!isPositive || viewer.positiveCount === MAX_POSITIVES_PER_VIEWER) return;
+  viewer.positiveCount++;
+  if (viewer.positiveSeries.has(series)) return;
+  viewer.positiveSeries.add(series);
+  series.positiveViewers.push(viewer);
+  if (timeMs > endTimeMs - TRENDING_WINDOW_MS) series.trendingCount++;
 }
 
 function createViewerNode(): ViewerNode {
