@@ -1,11 +1,11 @@
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { and, eq, lte, sql } from 'drizzle-orm';
 import type { Database } from '../../db/client.ts';
 import { cachePreparedQuery } from '../../db/queries.ts';
 import { episodes, series } from '../../db/schema/index.ts';
 import { MAX_EPISODES_PER_SERIES } from '../recommendations/find-candidates.ts';
 import { isSeriesListed } from '../series/series-access.ts';
 
-const ROW_LIMIT_GROWTH_FACTOR = 4;
+const SCAN_GROWTH_FACTOR = 8;
 
 interface ColdStartRequest {
   viewerId: string | null;
@@ -13,42 +13,39 @@ interface ColdStartRequest {
   episodeCount: number;
 }
 
-const getRecentlyLikedQuery = cachePreparedQuery((db) =>
-  db
-    .select({ id: episodes.id, seriesId: episodes.seriesId })
-    .from(episodes)
-    .innerJoin(series, eq(series.id, episodes.seriesId))
-    .where(
-      and(
-        sql`${episodes.isPublic}`,
-        sql`${episodes.id} not in (select unnest(${sql.placeholder('excludedEpisodeIds')}::uuid[]))`,
-        isSeriesListed(sql.placeholder('viewerId')),
-      ),
-    )
-    .orderBy(desc(episodes.recentLikeCount), desc(episodes.publishedAt), desc(episodes.id))
-    .limit(sql.placeholder('rowLimit'))
-    .prepare('find_recently_liked_episodes'),
-);
+const coldStartOrder = sql`recent_like_count desc, published_at desc, episode_id desc`;
 
-function limitEpisodesPerSeries<Row extends { seriesId: string }>(rows: Row[]): Row[] {
-  const countsBySeriesId = new Map<string, number>();
-  return rows.filter(({ seriesId }) => {
-    const count = (countsBySeriesId.get(seriesId) ?? 0) + 1;
-    countsBySeriesId.set(seriesId, count);
-    return count <= MAX_EPISODES_PER_SERIES;
-  });
-}
+/** Applies the series cap to the first `scanLimit` episodes, which an index yields in order. */
+const getRecentlyLikedQuery = cachePreparedQuery((db) => {
+  const { id, seriesId, recentLikeCount, publishedAt } = episodes;
+  const isEligible = sql`${episodes.isPublic}
+    and ${id} not in (select unnest(${sql.placeholder('excludedEpisodeIds')}::uuid[]))`;
+  const scanned = db
+    .select({ id: sql<string>`${id}`.as('episode_id'), seriesId, recentLikeCount, publishedAt })
+    .from(episodes)
+    .innerJoin(series, eq(series.id, seriesId))
+    .where(and(isEligible, isSeriesListed(sql.placeholder('viewerId'))))
+    .orderBy(coldStartOrder)
+    .limit(sql.placeholder('scanLimit'));
+  const numbered = sql`(
+    select *, count(*) over () as scanned_count,
+      row_number() over (partition by series_id order by ${coldStartOrder}) as rank_in_series
+    from ${scanned} scanned) numbered`;
+  return db
+    .select({ id: sql<string>`episode_id`, scannedCount: sql<number>`scanned_count::int` })
+    .from(numbered)
+    .where(lte(sql`rank_in_series`, MAX_EPISODES_PER_SERIES))
+    .orderBy(coldStartOrder)
+    .limit(sql.placeholder('episodeCount'))
+    .prepare('find_recently_liked_episodes');
+});
 
 /** Episode ids by likes of the last 7 days, then newest first. */
 export async function rankColdStart(db: Database, request: ColdStartRequest): Promise<string[]> {
   const { episodeCount } = request;
-  for (
-    let rowLimit = episodeCount * ROW_LIMIT_GROWTH_FACTOR;
-    ;
-    rowLimit *= ROW_LIMIT_GROWTH_FACTOR
-  ) {
-    const rows = await getRecentlyLikedQuery(db).execute({ ...request, rowLimit });
-    const ids = limitEpisodesPerSeries(rows).map(({ id }) => id);
-    if (ids.length >= episodeCount || rows.length < rowLimit) return ids.slice(0, episodeCount);
+  for (let scanLimit = episodeCount * SCAN_GROWTH_FACTOR; ; scanLimit *= SCAN_GROWTH_FACTOR) {
+    const rows = await getRecentlyLikedQuery(db).execute({ ...request, scanLimit });
+    const isCatalogExhausted = (rows[0]?.scannedCount ?? 0) < scanLimit;
+    if (rows.length === episodeCount || isCatalogExhausted) return rows.map(({ id }) => id);
   }
 }

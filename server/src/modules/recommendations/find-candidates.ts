@@ -1,16 +1,18 @@
-import { and, desc, eq, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, asc, desc, eq, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Database } from '../../db/client.ts';
 import { cachePreparedQuery } from '../../db/queries.ts';
 import { episodes, series, type TagWeights } from '../../db/schema/index.ts';
-import { LIMITS } from '../../limits.ts';
 import { DAY_MS } from '../../time.ts';
 import { isSeriesListed } from '../series/series-access.ts';
+import {
+  createScoreExpression,
+  createScoreParameters,
+  tagWeightSum,
+  viewerSubquery,
+} from './score.ts';
 
 export const CANDIDATE_COUNT = 40;
 export const MAX_EPISODES_PER_SERIES = 2;
-const LIKE_COEFFICIENT = 0.5;
-const FRESHNESS_BONUS = 1;
-const FRESHNESS_WINDOW_MS = 7 * DAY_MS;
 const COMPLETION_EXCLUSION_MS = 30 * DAY_MS;
 const INITIAL_SERIES_COUNT = 128;
 const SERIES_COUNT_GROWTH_FACTOR = 8;
@@ -29,52 +31,43 @@ export interface Candidate {
   score: number;
 }
 
-// One term for each array element is several times faster than a subquery over unnest(tags).
-// `numeric` keeps equal sums equal, whatever the order of their terms.
-const tagWeightSum = sql.join(
-  Array.from({ length: LIMITS.tagCount.max }, (_, index) => {
-    const tag = sql`${series.tags}[${sql.raw(String(index + 1))}]`;
-    return sql`coalesce((${sql.placeholder('tagWeights')}::jsonb -> ${tag})::numeric, 0)`;
-  }),
-  sql` + `,
-);
-
-function createScoreExpression(
-  tagScore: SQLWrapper,
-  likeCount: SQLWrapper,
-  publishedAt: SQLWrapper,
-) {
-  return sql<number>`(${tagScore})::float8 + ${LIKE_COEFFICIENT} * ln(1 + ${likeCount})
-    + case when ${publishedAt} > ${sql.placeholder('freshAfter')} then ${FRESHNESS_BONUS}::float8 else 0 end`;
-}
-
 /** No episode scores more than its series would with its highest like count and latest date. */
 const getUpperBoundsQuery = cachePreparedQuery((db) => {
   const upperBound = createScoreExpression(
     tagWeightSum,
     series.maxEpisodeLikeCount,
     series.latestPublishedAt,
-  ).as('upper_bound');
+  );
   return db
-    .select({ id: series.id, upperBound })
+    .select({ id: series.id, weightSum: tagWeightSum, upperBound: upperBound.as('upper_bound') })
     .from(series)
+    .crossJoin(viewerSubquery)
     .where(isSeriesListed(sql.placeholder('viewerId')))
-    .orderBy(desc(upperBound))
+    .orderBy((row) => desc(row.upperBound))
     .limit(sql.placeholder('limit'))
     .prepare('find_series_upper_bounds');
 });
 
+function createScoredOrder(row: Record<'score' | 'number' | 'publishedAt' | 'id', SQLWrapper>) {
+  return [desc(row.score), asc(row.number), desc(row.publishedAt), asc(row.id)];
+}
+
+const isEligible = sql`${episodes.isPublic} and ${episodes.id} not in (
+  select unnest(${sql.placeholder('excludedEpisodeIds')}::uuid[])
+  union all
+  select episode_id from watch_events
+  where user_id = ${sql.placeholder('viewerId')}
+    and completed and at > ${sql.placeholder('completedAfter')})`;
+
+const topSeries = sql`unnest(
+  ${sql.placeholder('seriesIds')}::uuid[], ${sql.placeholder('weightSums')}::int[]
+) top_series (id, weight_sum)`;
+
 const getBestEpisodesQuery = cachePreparedQuery((db) => {
-  const score = createScoreExpression(tagWeightSum, episodes.likeCount, episodes.publishedAt).as(
-    'score',
-  );
-  const isEligible = sql`${episodes.isPublic} and ${episodes.id} not in (
-    select unnest(${sql.placeholder('excludedEpisodeIds')}::uuid[])
-    union all
-    select episode_id from watch_events
-    where user_id = ${sql.placeholder('viewerId')} and completed and at > ${sql.placeholder('completedAfter')})`;
+  const { id, number, publishedAt, likeCount } = episodes;
+  const score = createScoreExpression(sql`top_series.weight_sum`, likeCount, publishedAt);
   const best = db
-    .select({ id: episodes.id, number: episodes.number, publishedAt: episodes.publishedAt, score })
+    .select({ id, number, publishedAt, score: score.as('score') })
     .from(episodes)
     .where(and(eq(episodes.seriesId, series.id), isEligible))
     .orderBy(createScoredOrder)
@@ -82,17 +75,13 @@ const getBestEpisodesQuery = cachePreparedQuery((db) => {
     .as('best');
   return db
     .select({ id: best.id, seriesId: series.id, tags: series.tags, score: best.score })
-    .from(series)
+    .from(topSeries)
+    .innerJoin(series, eq(series.id, sql`top_series.id`))
     .crossJoinLateral(best)
-    .where(sql`${series.id} = any(${sql.placeholder('seriesIds')})`)
     .orderBy(...createScoredOrder(best))
     .limit(CANDIDATE_COUNT)
     .prepare('find_best_episodes');
 });
-
-function createScoredOrder(row: Record<'score' | 'number' | 'publishedAt' | 'id', SQLWrapper>) {
-  return [desc(row.score), sql`${row.number}`, desc(row.publishedAt), sql`${row.id}`];
-}
 
 /**
  * The best-scored episodes of the whole catalog. Only the series with the highest upper bounds are
@@ -101,16 +90,20 @@ function createScoredOrder(row: Record<'score' | 'number' | 'publishedAt' | 'id'
 export async function findCandidates(db: Database, request: RankingRequest): Promise<Candidate[]> {
   const parameters = {
     ...request,
-    freshAfter: new Date(request.now.getTime() - FRESHNESS_WINDOW_MS),
+    ...createScoreParameters(request.tagWeights, request.now),
     completedAfter: new Date(request.now.getTime() - COMPLETION_EXCLUSION_MS),
   };
   for (let seriesCount = INITIAL_SERIES_COUNT; ; seriesCount *= SERIES_COUNT_GROWTH_FACTOR) {
-    const bounds = await getUpperBoundsQuery(db).execute({ ...parameters, limit: seriesCount + 1 });
-    const seriesIds = bounds.slice(0, seriesCount).map(({ id }) => id);
-    const candidates = await getBestEpisodesQuery(db).execute({ ...parameters, seriesIds });
+    const bounds = await getUpperBoundsQuery(db).execute({ ...parameters, limit: seriesCount });
+    const candidates = await getBestEpisodesQuery(db).execute({
+      ...parameters,
+      seriesIds: bounds.map(({ id }) => id),
+      weightSums: bounds.map(({ weightSum }) => weightSum),
+    });
 
-    const nextSeries = bounds[seriesCount];
+    const lowestBound = bounds[seriesCount - 1]?.upperBound;
     const lowestScore = candidates[CANDIDATE_COUNT - 1]?.score ?? -Infinity;
-    if (!nextSeries || lowestScore > nextSeries.upperBound) return candidates;
+    const isCatalogExhausted = lowestBound === undefined;
+    if (isCatalogExhausted || lowestScore > lowestBound) return candidates;
   }
 }
