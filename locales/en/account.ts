@@ -43,6 +43,7 @@ export default {
   },
   settings: { title: 'Account', moderation: 'Moderation' },
   displayName: {
+    label: 'Name',
     title: 'Display name',
     hint: 'Only you see this name. A creator page has its own.',
   },
@@ -64,12 +65,9 @@ export default {
   },
   registration: {
     title: 'Become a creator',
-    introduction: 'Set up your creator page. Then publish from Studio, alone or with a production.',
     signInTitle: 'Publish your own anime',
     signInMessage: 'Sign in first, then set up your creator page.',
-    termsSummary:
-      'Post only short anime that you made or have the rights to. You keep the rights to your work.',
-    readTerms: 'Read the posting terms',
+    readTerms: 'Read terms',
     acceptTerms: 'I accept the posting terms',
     termsRequired: 'Accept the posting terms to continue.',
     submit: 'Create my page',

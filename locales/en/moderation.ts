@@ -46,8 +46,7 @@ export default {
     restrictedTitle: 'For moderators',
     restrictedMessage: 'Reviewing reports takes a moderator’s account.',
     hidden: 'Hidden',
-    visible: 'Not hidden',
-    play: 'Play {{title}}',
+    playHint: 'Plays the episode',
     reportCount_one: '{{count}} report',
     reportCount_other: '{{count}} reports',
     restore: 'Restore',
@@ -56,6 +55,7 @@ export default {
     removeTitle: 'Remove “{{title}}”?',
     removeMessage:
       'Viewers can never watch this episode again, and its creators see that it was removed. This can’t be undone.',
+    removeConfirm: 'Remove episode',
     results: { restore: 'Reports dismissed. The episode is allowed.', remove: 'Episode removed.' },
   },
 } as const;

@@ -3,10 +3,10 @@ export default {
   create: 'New production',
   edit: 'Edit production',
   manage: 'Manage production',
+  ownerOnly: 'For the owner',
   list: {
     emptyTitle: 'No productions yet',
     emptyMessage: 'Make series as a team. Start a production, or ask to join one from its page.',
-    limit: '{{count}} of {{max}} productions',
   },
   status: {
     owner: 'Owner',
@@ -33,6 +33,7 @@ export default {
     transfer: 'Make owner',
     delete: 'Delete production',
   },
+  shortActions: { cancelInvite: 'Cancel', withdraw: 'Withdraw' },
   results: {
     request: 'Request sent.',
     withdraw: 'Request withdrawn.',
@@ -48,11 +49,12 @@ export default {
     delete: 'Production deleted.',
   },
   manager: {
-    title: 'Production',
     viewPage: 'View the production’s page',
     requests: 'Join requests',
     members: 'Members',
-    invites: 'Invited',
+    invites: 'Invites',
+    settings: 'Settings',
+    editDescription: 'Name, bio and avatar',
     memberOptions: 'Options for {{name}}',
     alreadyMember: '{{name}} is already a member.',
     leaveAsOwner: 'Make another member the owner first.',

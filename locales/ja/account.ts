@@ -44,6 +44,7 @@ export default {
   },
   settings: { title: 'アカウント', moderation: 'モデレーション' },
   displayName: {
+    label: '名前',
     title: '表示名',
     hint: 'あなただけに表示されます。クリエイター名とは別の名前です。',
   },
@@ -64,13 +65,9 @@ export default {
   },
   registration: {
     title: 'クリエイター登録',
-    introduction:
-      'クリエイターページを作ると、個人でもチームでも、スタジオから作品を公開できます。',
     signInTitle: 'アニメを投稿しよう',
     signInMessage: 'ログインしてから、クリエイターページを作成してください。',
-    termsSummary:
-      '投稿できるのは、自作または権利を持つショートアニメだけです。作品の権利はあなたに残ります。',
-    readTerms: '投稿規約を読む',
+    readTerms: '規約を読む',
     acceptTerms: '投稿規約に同意します',
     termsRequired: '続けるには投稿規約への同意が必要です。',
     submit: '登録する',

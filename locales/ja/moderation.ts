@@ -49,8 +49,7 @@ export default {
     restrictedTitle: 'モデレーター専用',
     restrictedMessage: '報告の審査には、モデレーターのアカウントが必要です。',
     hidden: '非表示中',
-    visible: '表示中',
-    play: '{{title}}を再生',
+    playHint: 'エピソードを再生します',
     reportCount_other: '報告{{count}}件',
     restore: '復元',
     keep: '問題なし',
@@ -58,6 +57,7 @@ export default {
     removeTitle: '「{{title}}」を公開停止にしますか？',
     removeMessage:
       'このエピソードは視聴できなくなり、制作者には公開停止と表示されます。元に戻すことはできません。',
+    removeConfirm: '公開を停止する',
     results: { restore: '問題なしとして審査を終えました。', remove: '公開停止にしました。' },
   },
 } satisfies Translation<typeof en>;

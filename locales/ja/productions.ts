@@ -6,10 +6,10 @@ export default {
   create: 'プロダクションを作成',
   edit: 'プロダクションを編集',
   manage: 'プロダクションを管理',
+  ownerOnly: 'オーナー専用',
   list: {
     emptyTitle: 'プロダクションはまだありません',
     emptyMessage: 'チームで作品を作りましょう。新しく作成するか、各ページから参加を申請できます。',
-    limit: '参加中 {{count}}件（最大{{max}}件）',
   },
   status: {
     owner: 'オーナー',
@@ -35,6 +35,7 @@ export default {
     transfer: 'オーナーにする',
     delete: 'プロダクションを削除',
   },
+  shortActions: { cancelInvite: '取り消す', withdraw: '取り下げる' },
   results: {
     request: '参加を申請しました。',
     withdraw: '申請を取り下げました。',
@@ -50,11 +51,12 @@ export default {
     delete: 'プロダクションを削除しました。',
   },
   manager: {
-    title: 'プロダクション',
     viewPage: '公開ページを見る',
     requests: '参加申請',
     members: 'メンバー',
-    invites: '招待中',
+    invites: '招待',
+    settings: '設定',
+    editDescription: '名前、紹介文、アイコン',
     memberOptions: '{{name}}のメニュー',
     alreadyMember: '{{name}}はすでにメンバーです。',
     leaveAsOwner: '先にほかのメンバーをオーナーにしてください。',

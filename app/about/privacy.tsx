@@ -1,0 +1,5 @@
+import PolicyDocument from '@/components/about/PolicyDocument';
+
+export default function PrivacyScreen() {
+  return <PolicyDocument name="privacy" />;
+}
