@@ -6,7 +6,6 @@ import type { VerticalPagerProps } from '@/types/vertical-pager';
 export default function VerticalPager({
   ref,
   initialIndex,
-  isScrollEnabled,
   onScroll,
   onPageSelected,
   onScrollStateChange,
@@ -25,7 +24,6 @@ export default function VerticalPager({
       orientation="vertical"
       initialPage={initialIndex}
       offscreenPageLimit={1}
-      scrollEnabled={isScrollEnabled}
       onPageScroll={({ nativeEvent }) => onScroll(nativeEvent.position + nativeEvent.offset)}
       onPageSelected={({ nativeEvent }) => onPageSelected(nativeEvent.position)}
       onPageScrollStateChanged={({ nativeEvent }) =>

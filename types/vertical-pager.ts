@@ -2,6 +2,7 @@ import type { ReactElement, Ref } from 'react';
 
 export type PagerScrollState = 'idle' | 'dragging' | 'settling';
 
+/** Both methods ignore an `index` that is out of range. */
 export interface VerticalPagerHandle {
   setPage(index: number): void;
   setPageWithoutAnimation(index: number): void;
@@ -9,8 +10,8 @@ export interface VerticalPagerHandle {
 
 export interface VerticalPagerProps {
   ref: Ref<VerticalPagerHandle>;
+  /** Read only when the pager mounts. */
   initialIndex: number;
-  isScrollEnabled: boolean;
   /** `position` is fractional: 1.5 is halfway between the pages at index 1 and 2. */
   onScroll: (position: number) => void;
   onPageSelected: (index: number) => void;

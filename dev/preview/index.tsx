@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import './interrupted-playback';
 import './preview.css';
 import { registerRootComponent } from 'expo';
 import { router } from 'expo-router';

@@ -42,3 +42,23 @@ img {
   background: #80808099;
   pointer-events: none;
 }
+
+.pager {
+  position: absolute;
+  inset: 0;
+  overflow: clip;
+}
+
+.pager,
+.pager * {
+  touch-action: pan-x;
+}
+
+.pager > div {
+  height: 100%;
+}
+
+.pager-page {
+  display: flex;
+  height: 100%;
+}
