@@ -8,7 +8,6 @@ export default {
   create: {
     title: 'Create',
     becomeCreatorDescription: 'Publish your own short anime',
-    studio: 'Studio',
     studioDescription: 'Your series and episodes',
     seriesCount_one: '{{count}} series',
     seriesCount_other: '{{count}} series',

@@ -11,7 +11,6 @@ export default {
   create: {
     title: '制作',
     becomeCreatorDescription: 'ショートアニメを投稿しよう',
-    studio: 'スタジオ',
     studioDescription: 'シリーズとエピソードの管理',
     seriesCount_other: 'シリーズ{{count}}件',
     uploadCount_other: '{{count}}件アップロード中',
