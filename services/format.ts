@@ -29,9 +29,9 @@ export function formatDuration(durationSec: number): string {
     : i18n.t('common.duration.hours', { hours, minutes });
 }
 
-/** "64%" for 0.64. */
-export function formatPercent(ratio: number): string {
-  return `${Math.round(ratio * 100)}%`;
+/** "64%" for 0.64, and a dash for a ratio that has no data. */
+export function formatPercent(ratio: number | null): string {
+  return ratio === null ? '–' : `${Math.round(ratio * 100)}%`;
 }
 
 /** "3 hours ago". */

@@ -24,7 +24,7 @@ export default function ProfileEditor({ query, updateProfile }: ProfileEditorPro
   );
 
   function handleSaved() {
-    showToast(t('account.profileForm.saved'));
+    showToast(t('common.form.saved'));
     navigateBack();
   }
 

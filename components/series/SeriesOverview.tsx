@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import TagChip from '@/components/catalog/TagChip';
+import SeriesStatusBadge from '@/components/studio/SeriesStatusBadge';
 import AppText from '@/components/ui/AppText';
-import Badge from '@/components/ui/Badge';
 import SectionHeader from '@/components/ui/SectionHeader';
 import { SCREEN_MARGIN } from '@/constants/theme';
 import type { Series } from '@/types/api';
@@ -32,7 +32,7 @@ export default function SeriesOverview({ series, banner }: SeriesOverviewProps) 
       </AppText>
       <View style={[styles.margins, styles.byline]}>
         <ProfileLink profile={series.owner} />
-        {!isPublished && <Badge label={t('series.draft')} color="textSecondary" />}
+        {!isPublished && <SeriesStatusBadge status={series.status} />}
       </View>
       {banner}
       <View style={[styles.margins, styles.details]}>

@@ -74,7 +74,6 @@ export default {
   profileForm: {
     editTitle: 'Edit creator page',
     bioLabel: 'Bio',
-    saved: 'Changes saved.',
     createProduction: 'Create production',
     creator: {
       nameLabel: 'Creator name',

@@ -1,1 +1,15 @@
-export default {} as const;
+export default {
+  title: 'Analytics',
+  period: 'Last 28 days',
+  releaseDay: 'Release day',
+  chart: 'Views on each of the last 28 days. The most on one day: {{peak}}.',
+  views: 'Views',
+  completion: 'Watched to the end',
+  followers: 'Followers',
+  byEpisode: 'By episode',
+  finished: 'Finished',
+  likes: 'Likes',
+  continued: 'Watched next',
+  emptyTitle: 'Nothing to count yet',
+  emptyMessage: 'Publish an episode to see how it’s watched.',
+} as const;

@@ -58,6 +58,7 @@ export default {
     discardMessage: 'What you entered here hasn’t been saved.',
     discard: 'Discard',
     keepEditing: 'Keep editing',
+    saved: 'Changes saved.',
   },
   states: {
     loading: 'Loading',

@@ -12,6 +12,7 @@ import productions from './productions';
 import profile from './profile';
 import search from './search';
 import series from './series';
+import seriesEditor from './series-editor';
 import signIn from './sign-in';
 import studio from './studio';
 
@@ -30,6 +31,7 @@ export default {
   profile,
   search,
   series,
+  seriesEditor,
   signIn,
   studio,
 };

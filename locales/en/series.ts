@@ -3,7 +3,6 @@ export default {
   continue: 'Continue episode {{number}}',
   follow: 'Follow series',
   openInStudio: 'Open in Studio',
-  draft: 'Draft',
   credits: 'Credits',
   episodes: 'Episodes',
   related: 'More like this',

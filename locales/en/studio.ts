@@ -1,5 +1,24 @@
 export default {
   title: 'Studio',
+  yourSeries: 'Your series',
+  newSeries: 'New series',
+  manageSeries: 'Manage series',
+  editSeries: 'Edit series',
+  newEpisode: 'New episode',
+  noSeriesTitle: 'No series yet',
+  noSeriesMessage: 'Start a series, then upload its first episode.',
+  noEpisodesMessage: 'Upload a vertical video to make the first one.',
+  seriesStatus: { published: 'Published', draft: 'Draft' },
+  draftHint: 'Hidden until an episode is public',
+  editorsOnlyTitle: 'For its editors',
+  editorsOnlyMessage: 'Only this series’ creator, or the members of its production, can manage it.',
+  deletion: {
+    label: 'Delete series',
+    title: 'Delete “{{title}}”?',
+    message:
+      'Its episodes, videos, subtitles, credits and likes are deleted with it. This can’t be undone.',
+    done: 'Series deleted.',
+  },
   gate: {
     title: 'Publish your own anime',
     signInMessage: 'Sign in to manage your series and release new episodes.',

@@ -74,7 +74,6 @@ export default {
   profileForm: {
     editTitle: 'クリエイター情報を編集',
     bioLabel: '紹介文',
-    saved: '変更を保存しました。',
     createProduction: '作成する',
     creator: {
       nameLabel: 'クリエイター名',

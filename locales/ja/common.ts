@@ -58,6 +58,7 @@ export default {
     discardMessage: '入力した内容はまだ保存されていません。',
     discard: '破棄',
     keepEditing: '編集を続ける',
+    saved: '変更を保存しました。',
   },
   states: {
     loading: '読み込み中',

@@ -6,7 +6,6 @@ export default {
   continue: '第{{number}}話から再開',
   follow: 'シリーズをフォロー',
   openInStudio: 'スタジオで開く',
-  draft: '下書き',
   credits: 'クレジット',
   episodes: 'エピソード',
   related: 'こちらもおすすめ',
