@@ -1,8 +1,9 @@
 import type { ErrorRequestHandler } from 'express';
+import type pg from 'pg';
 import type { Logger } from 'pino';
 import { z } from 'zod';
-import { getViolatedConstraint } from '../db/errors.ts';
-import { HttpError } from './errors.ts';
+import { getDatabaseError, isConnectionError, SQLSTATE } from '../db/errors.ts';
+import { createAccountDeletedError, HttpError } from './errors.ts';
 
 /** The errors that Express and its body parsers raise for a malformed request. */
 const clientErrorSchema = z.object({
@@ -10,16 +11,30 @@ const clientErrorSchema = z.object({
   limit: z.number().optional(),
 });
 
-function convertToHttpError(error: unknown): HttpError | undefined {
-  if (error instanceof HttpError) return error;
-
-  switch (getViolatedConstraint(error)) {
+function convertDatabaseError({ code, constraint }: pg.DatabaseError): HttpError | undefined {
+  if (code === SQLSTATE.diskFull) {
+    return new HttpError('storage_full', 'The database has no free space');
+  }
+  if (code === SQLSTATE.foreignKeyViolation && constraint?.endsWith('_users_id_fk')) {
+    return createAccountDeletedError();
+  }
+  switch (constraint) {
     case 'creator_profiles_name_unique':
     case 'productions_name_unique':
       return new HttpError('name_taken', 'name is already in use');
     case 'episodes_number_unique':
       return new HttpError('episode_number_taken', 'number is already in use in this series');
   }
+  return undefined;
+}
+
+function convertToHttpError(error: unknown): HttpError | undefined {
+  if (error instanceof HttpError) return error;
+  if (isConnectionError(error)) {
+    return new HttpError('service_unavailable', 'The database or the media storage is unreachable');
+  }
+  const databaseError = getDatabaseError(error);
+  if (databaseError) return convertDatabaseError(databaseError);
 
   const clientError = clientErrorSchema.safeParse(error).data;
   if (clientError?.status === 413) {
@@ -36,12 +51,12 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
   return (error: unknown, request, response, next) => {
     if (response.headersSent) return next(error);
 
-    let httpError = convertToHttpError(error);
-    if (!httpError) {
+    const { status, code, message, details } =
+      convertToHttpError(error) ??
+      new HttpError('internal_error', 'The server failed to handle the request');
+    if (status >= 500) {
       logger.error({ err: error, method: request.method, path: request.path }, 'Request failed');
-      httpError = new HttpError('internal_error', 'The server failed to handle the request');
     }
-    const { status, code, message, details } = httpError;
     if (details.retryAfterSec) response.set('Retry-After', String(details.retryAfterSec));
     response.status(status).json({ code, message, fieldErrors: details.fieldErrors });
   };

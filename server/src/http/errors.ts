@@ -68,3 +68,8 @@ export class HttpError extends Error {
 export function createNotFoundError(resourceName: string, id: string): HttpError {
   return new HttpError('not_found', `${resourceName} ${id} was not found`);
 }
+
+/** For a request that was authenticated just before its user's account was deleted. */
+export function createAccountDeletedError(): HttpError {
+  return new HttpError('unauthenticated', 'The account was deleted during the request');
+}

@@ -18,6 +18,7 @@ async function connectSmtpServer(handlers) {
   onTestFinished(() => new Promise((resolve) => smtpServer.close(resolve)));
   const SMTP_URL = `smtp://127.0.0.1:${listener.address().port}`;
   dependencies.mailer = createSmtpMailer({ ...dependencies.config, SMTP_URL });
+  return listener;
 }
 
 const requestCode = () => createClient().post('/auth/code').send({ email: EMAIL });
@@ -40,6 +41,15 @@ it('delivers the sign-in code over SMTP', async () => {
 
 it('answers 503 when the SMTP server rejects the mail', async () => {
   await connectSmtpServer({ onRcptTo: rejectRecipient });
+
+  const response = await requestCode();
+
+  expect([response.status, response.body.code]).toEqual([503, 'mail_unavailable']);
+});
+
+it('answers 503 when the SMTP server drops the connection', async () => {
+  const listener = await connectSmtpServer({});
+  listener.prependListener('connection', (socket) => socket.destroy());
 
   const response = await requestCode();
 

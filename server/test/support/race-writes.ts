@@ -2,13 +2,23 @@ import { sql } from 'drizzle-orm';
 import { expect } from 'vitest';
 import { dependencies } from './test-server.ts';
 
-const BLOCKING_TIMEOUT_MS = 30_000;
-
 async function countBlockedConnections() {
   const { rowCount } = await dependencies.db.execute(
     sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
   );
   return rowCount;
+}
+
+export async function waitForBlockedConnections(connectionCount) {
+  await expect.poll(countBlockedConnections).toBe(connectionCount);
+}
+
+/** Blocks writes to `tables` while `action` runs. */
+export function blockWrites(tables, action) {
+  return dependencies.db.transaction(async (transaction) => {
+    await transaction.execute(sql`lock table ${sql.join(tables, sql`, `)} in share mode`);
+    await action();
+  });
 }
 
 /**
@@ -17,13 +27,10 @@ async function countBlockedConnections() {
  */
 export async function raceWrites(tables, startOperations) {
   let results;
-  await dependencies.db.transaction(async (transaction) => {
-    await transaction.execute(sql`lock table ${sql.join(tables, sql`, `)} in share mode`);
+  await blockWrites(tables, () => {
     const operations = startOperations();
     results = Promise.all(operations);
-    await expect
-      .poll(countBlockedConnections, { timeout: BLOCKING_TIMEOUT_MS })
-      .toBe(operations.length);
+    return waitForBlockedConnections(operations.length);
   });
   return results;
 }

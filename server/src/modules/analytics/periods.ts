@@ -1,11 +1,8 @@
 import { sql, type SQLWrapper } from 'drizzle-orm';
-import pg from 'pg';
 import type { Database } from '../../db/client.ts';
-import { unwrapQueryError } from '../../db/errors.ts';
+import { getDatabaseError, SQLSTATE } from '../../db/errors.ts';
 import { getOnlyRow } from '../../db/queries.ts';
 import { HttpError } from '../../http/errors.ts';
-
-const INVALID_PARAMETER_SQLSTATE = '22023';
 
 /** Consecutive calendar days in a time zone. */
 export interface Period {
@@ -31,9 +28,7 @@ export async function getRecentPeriod(
     const { dates, start } = getOnlyRow(rows);
     return { timeZone, dates, startsAt: new Date(start) };
   } catch (error) {
-    const cause = unwrapQueryError(error);
-    if (!(cause instanceof pg.DatabaseError) || cause.code !== INVALID_PARAMETER_SQLSTATE)
-      throw error;
+    if (getDatabaseError(error)?.code !== SQLSTATE.invalidParameter) throw error;
     throw new HttpError(
       'validation_failed',
       `timeZone must be an IANA time zone, got ${timeZone}`,

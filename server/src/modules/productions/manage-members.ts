@@ -3,6 +3,7 @@ import type { Transaction } from '../../db/client.ts';
 import { blocks, notifications, productionMembers, productions } from '../../db/schema/index.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { HttpError } from '../../http/errors.ts';
+import { lockUser } from '../users/lock-user.ts';
 import {
   activateMembership,
   deleteMembership,
@@ -53,6 +54,7 @@ export function joinProduction(
   productionId: string,
 ): Promise<void> {
   return db.transaction(async (transaction) => {
+    await lockUser(transaction, userId);
     const { ownerId } = await lockProduction(transaction, productionId);
     const status = await findMembershipStatus(transaction, productionId, userId);
     if (status === 'invited') return activateMembership(transaction, productionId, userId);

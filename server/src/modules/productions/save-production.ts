@@ -3,6 +3,7 @@ import { getOnlyRow } from '../../db/queries.ts';
 import { productions } from '../../db/schema/index.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { createProfileValues, type ProfileInput } from '../profiles/profile-input.ts';
+import { lockUser } from '../users/lock-user.ts';
 import { getProduction } from './get-production.ts';
 import { activateMembership } from './membership-rows.ts';
 import { lockOwnedProduction } from './production-access.ts';
@@ -14,6 +15,7 @@ export async function createProduction(
   input: ProfileInput,
 ): Promise<Production> {
   const productionId = await dependencies.db.transaction(async (transaction) => {
+    await lockUser(transaction, userId);
     const values = await createProfileValues(dependencies, transaction, userId, input);
     const { id } = await transaction
       .insert(productions)

@@ -9,6 +9,7 @@ import { replaceImage } from '../media/image-references.ts';
 import { findMembershipStatus } from '../productions/membership-rows.ts';
 import { lockProduction } from '../productions/production-access.ts';
 import type { ProfileReference } from '../profiles/schemas.ts';
+import { lockUser } from '../users/lock-user.ts';
 import { replaceCredits } from './credits.ts';
 import { getSeries } from './get-series.ts';
 import type { Series, SeriesInput } from './schemas.ts';
@@ -64,6 +65,7 @@ export async function createSeries(
     owner = { type: 'creator', id: userId },
   } = input;
   const seriesId = await dependencies.db.transaction(async (transaction) => {
+    await lockUser(transaction, userId);
     await assertCanChooseOwner(transaction, userId, owner);
     const cover = await replaceImage(dependencies, transaction, {
       userId,
@@ -94,6 +96,7 @@ export async function updateSeries(
   changes: Partial<SeriesInput>,
 ): Promise<Series> {
   await dependencies.db.transaction(async (transaction) => {
+    await lockUser(transaction, userId);
     const current = await lockEditableSeries(transaction, userId, seriesId);
     if (changes.owner) await moveSeries(transaction, userId, current, changes.owner);
     if (changes.credits) await replaceCredits(transaction, seriesId, changes.credits);

@@ -1,18 +1,19 @@
 import { eq } from 'drizzle-orm';
-import { getOnlyRow } from '../../db/queries.ts';
 import { users } from '../../db/schema/index.ts';
 import type { Dependencies } from '../../dependencies.ts';
+import { createAccountDeletedError } from '../../http/errors.ts';
 import type { User } from './schemas.ts';
 
-export function setDisplayName(
+export async function setDisplayName(
   { db }: Dependencies,
   userId: string,
   displayName: string,
 ): Promise<User> {
-  return db
+  const [user] = await db
     .update(users)
     .set({ displayName })
     .where(eq(users.id, userId))
-    .returning()
-    .then(getOnlyRow);
+    .returning();
+  if (!user) throw createAccountDeletedError();
+  return user;
 }
