@@ -5,6 +5,7 @@ import type { Dependencies } from './dependencies.ts';
 import { createErrorHandler } from './http/error-handler.ts';
 import { HttpError } from './http/errors.ts';
 import { createRequestLogger } from './http/request-logger.ts';
+import { createRequestTimer } from './metrics.ts';
 import { routes } from './routes.ts';
 
 const PREFLIGHT_MAX_AGE_SEC = 7200;
@@ -23,8 +24,10 @@ export function createApp(dependencies: Dependencies): Express {
   );
 
   for (const { contract, handleRequest } of routes) {
-    app[contract.method](contract.path, (request, response) =>
-      handleRequest(dependencies, request, response),
+    app[contract.method](
+      contract.path,
+      createRequestTimer(contract.operationId),
+      (request, response) => handleRequest(dependencies, request, response),
     );
   }
 

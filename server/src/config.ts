@@ -14,10 +14,13 @@ const s3ConfigSchema = z.object({
   S3_SECRET_ACCESS_KEY: z.string().min(1),
 });
 
+const portSchema = z.coerce.number().int().min(0).max(65_535);
+
 const commonConfigSchema = z.object({
   DATABASE_URL: z.url(),
   HOST: z.string().min(1).default('127.0.0.1'),
-  PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
+  PORT: portSchema.default(4000),
+  METRICS_PORT: portSchema.optional(),
   PUBLIC_URL: z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/$/, '')),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string().min(1),

@@ -7,6 +7,7 @@ import type { Job } from './job.ts';
 
 const POLLING_INTERVAL_SEC = 0.5;
 const MAINTENANCE_INTERVAL_SEC = 15;
+const SHUTDOWN_TIMEOUT_MS = 30_000;
 const DEFAULT_QUEUE_OPTIONS = {
   retryLimit: 5,
   retryDelay: 2,
@@ -14,16 +15,19 @@ const DEFAULT_QUEUE_OPTIONS = {
   expireInSeconds: 120,
 };
 
+type QueueDepth = { name: string; jobCount: number };
+
 export interface JobQueue {
   /** The job is committed or rolled back with `transaction`. */
   enqueueJob<Payload extends object>(
     transaction: Queryable,
     job: Job<Payload>,
     payload: NoInfer<Payload>,
-    options?: PgBoss.JobOptions,
+    options?: { startAfter: Date },
   ): Promise<void>;
   startWorkers(dependencies: Dependencies, jobs: Job[]): Promise<void>;
-  /** Waits for running jobs. */
+  countDueJobs(): Promise<QueueDepth[]>;
+  /** Waits for running jobs, and returns those that outlast SHUTDOWN_TIMEOUT_MS to the queue. */
   stop(): Promise<void>;
 }
 
@@ -77,7 +81,16 @@ export function createJobQueue(db: Database, logger: Logger): JobQueue {
       await boss.start();
       for (const job of jobs) await startWorker(dependencies, job);
     },
-    stop: () => boss.stop(),
+    // pg-boss's getQueueSize would also count the jobs of releases that are scheduled for later.
+    async countDueJobs() {
+      const { rows } = await db.execute<QueueDepth>(sql`
+        select name, (
+          select count(*)::int from pgboss.job
+          where job.name = queue.name and state < 'active' and start_after <= now()) as "jobCount"
+        from pgboss.queue`);
+      return rows;
+    },
+    stop: () => boss.stop({ timeout: SHUTDOWN_TIMEOUT_MS }),
   };
 }
 

@@ -1,17 +1,21 @@
-import { drizzle } from 'drizzle-orm/node-postgres';
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import type { Logger } from 'pino';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+export const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 
-export type Database = ReturnType<typeof connectDatabase>;
+export type Database = NodePgDatabase & { $client: pg.Pool };
 export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
 export type Queryable = Database | Transaction;
 
-export function connectDatabase(databaseUrl: string, logger: Logger) {
+function createPool(databaseUrl: string, logger: Logger): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // Detects a server that disappeared without closing its connections.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
     // JIT compilation takes longer than any query of this server runs.
     options: '-c jit=off',
   });
@@ -20,5 +24,21 @@ export function connectDatabase(databaseUrl: string, logger: Logger) {
   const logConnectionError = (error: Error) => logger.warn({ err: error }, 'Connection lost');
   pool.on('error', logConnectionError);
   pool.on('connect', (client) => client.on('error', logConnectionError));
-  return drizzle(pool, { casing: 'snake_case' });
+  return pool;
+}
+
+export function connectDatabase(databaseUrl: string, logger: Logger): Database {
+  const pool = createPool(databaseUrl, logger);
+  const db = drizzle(pool, DRIZZLE_OPTIONS);
+  const connections = new WeakMap<pg.PoolClient, NodePgDatabase>();
+
+  // Drizzle's own method never releases a connection on which BEGIN fails, so dropped connections
+  // would exhaust the pool.
+  db.transaction = async (runQueries, options) => {
+    const client = await pool.connect();
+    const connection = connections.get(client) ?? drizzle(client, DRIZZLE_OPTIONS);
+    connections.set(client, connection);
+    return connection.transaction(runQueries, options).finally(() => client.release());
+  };
+  return db;
 }

@@ -1,17 +1,12 @@
-import { Counter } from 'prom-client';
 import type { TagWeights } from '../../db/schema/index.ts';
 import type { Dependencies } from '../../dependencies.ts';
+import { rerankerFallbacks } from '../../metrics.ts';
 import { SECOND_MS } from '../../time.ts';
 import { addFeatures } from './add-features.ts';
 import type { Candidate, RankingRequest } from './find-candidates.ts';
 
 const RERANKER_TIMEOUT_MS = 3 * SECOND_MS;
 const TOP_TAG_COUNT = 10;
-
-const fallbackCounter = new Counter({
-  name: 'reranker_fallbacks_total',
-  help: 'Rankings served in scored order because the Reranker timed out or failed',
-});
 
 export function getTopTags(tagWeights: TagWeights): string[] {
   return Object.entries(tagWeights)
@@ -45,7 +40,7 @@ export async function rerankCandidates(
     return [...new Set([...knownIds, ...scoredIds])];
   } catch (error) {
     logger.warn({ err: error }, 'Reranker failed, so the scored order is used');
-    fallbackCounter.inc();
+    rerankerFallbacks.inc();
     return scoredIds;
   }
 }
