@@ -10,7 +10,10 @@ export function getDatabaseUrl(databaseName: string): string {
   return url.href;
 }
 
-async function runMaintenanceQuery(text: string, values?: string[]): Promise<pg.QueryResult> {
+export async function runMaintenanceQuery(
+  text: string,
+  values?: string[],
+): Promise<pg.QueryResult> {
   const client = new pg.Client(getDatabaseUrl('postgres'));
   await client.connect().catch((error: NodeJS.ErrnoException) => {
     const { host } = new URL(databaseUrl);

@@ -18,7 +18,7 @@ import { resetDatabase } from './reset-database.ts';
 // media storage. A test replaces a dependency by assigning to `dependencies`.
 
 const PUBLIC_URL = 'http://hitokoma.test';
-const databaseName = `hitokoma_test_${randomUUID()}`;
+export const databaseName = `hitokoma_test_${randomUUID()}`;
 let sharedDependencies;
 
 export let dependencies;
@@ -56,8 +56,8 @@ afterAll(async () => {
 });
 
 /** A supertest agent, signed out when `token` is omitted. */
-export function createClient(token = undefined) {
-  const agent = supertest.agent(httpServer);
+export function createClient(token = undefined, serverOrUrl = httpServer) {
+  const agent = supertest.agent(serverOrUrl);
   return token ? agent.auth(token, { type: 'bearer' }) : agent;
 }
 

@@ -7,7 +7,7 @@ import { uploads } from '../../src/db/schema/index.ts';
 import { MIN_CHUNK_BYTES } from '../../src/modules/uploads/append-chunk.ts';
 import { processUploadJob } from '../../src/modules/uploads/process-upload.ts';
 import { createCreatorWithEpisode } from './factories.ts';
-import { createClient, dependencies, getRequestPath, runJobs } from './test-server.ts';
+import { createClient, dependencies, getRequestPath, httpServer, runJobs } from './test-server.ts';
 
 /** Declares an upload of `content`, for a new episode unless `target` has a creator and an episode. */
 export async function startUpload(content, target = undefined) {
@@ -26,14 +26,19 @@ export function sendChunk({ client, path, content, uploadId }, offset, length = 
     .send(content.subarray(offset, offset + length));
 }
 
-/** Sends the first half of a chunk, and resolves when `server` has received the request. */
-export async function sendHalfChunk({ creator, path, content, uploadId }, offset, server) {
+/** Sends the first half of a chunk, and resolves when the server has received the request. */
+export async function sendHalfChunk(
+  { creator, path, content, uploadId },
+  offset,
+  serverUrl = `http://127.0.0.1:${httpServer.address().port}`,
+) {
   const chunk = content.subarray(offset, offset + MIN_CHUNK_BYTES);
-  const request = http.request(`http://127.0.0.1:${server.address().port}${path}`, {
+  const request = http.request(serverUrl + path, {
     method: 'POST',
     headers: {
       Authorization: `Bearer ${creator.token}`,
       'Content-Length': chunk.length,
+      Expect: '100-continue',
       'Upload-Id': uploadId,
       'Upload-Offset': offset,
     },
@@ -43,7 +48,7 @@ export async function sendHalfChunk({ creator, path, content, uploadId }, offset
     (error) => error.code,
   );
   request.write(chunk.subarray(0, chunk.length / 2));
-  await once(server, 'request');
+  await once(request, 'continue');
 
   return {
     disconnect: () => request.destroy(),

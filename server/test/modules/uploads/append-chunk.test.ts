@@ -84,7 +84,7 @@ it('refuses bytes past the declared size', async () => {
 it('keeps the upload intact after a mid-chunk disconnect', async () => {
   const upload = await startUpload(content);
   await sendChunk(upload, 0).expect(204);
-  const interruptedChunk = await sendHalfChunk(upload, MIN_CHUNK_BYTES, httpServer);
+  const interruptedChunk = await sendHalfChunk(upload, MIN_CHUNK_BYTES);
 
   interruptedChunk.disconnect();
   await sendRemainingChunks(upload);
