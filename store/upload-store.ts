@@ -7,6 +7,9 @@ export interface Upload {
   localId: string;
   episodeId: string;
   fileName: string | null;
+  /** Of the picked file, with its dot. iOS detects a video's container by it. */
+  fileExtension: string;
+  thumbnailUri: string | null;
   /** 0 when the picker could not measure it, as are `width` and `height`. */
   durationSec: number;
   width: number;
@@ -28,6 +31,16 @@ export const useUploadStore = createPersistedStore<Record<string, Upload>>('uplo
 
 export function addUpload(upload: Upload): void {
   useUploadStore.setState({ [upload.episodeId]: upload });
+}
+
+export function findUpload(localId: string): Upload | undefined {
+  return Object.values(useUploadStore.getState()).find((upload) => upload.localId === localId);
+}
+
+/** Does nothing once the upload has been removed or replaced. */
+export function updateUpload(localId: string, changes: Partial<Upload>): void {
+  const upload = findUpload(localId);
+  if (upload) addUpload({ ...upload, ...changes });
 }
 
 export function removeUpload(episodeId: string): void {

@@ -8,16 +8,22 @@ import { showToast } from '@/services/toast';
 import { useSettingsStore } from '@/store/settings-store';
 import type { NativeModules } from '@/types/native-modules';
 import { connectivity } from './connectivity';
+import DateTimePicker from './DateTimePicker';
+import { fileAccess } from './file-access';
 import PhoneFrame from './PhoneFrame';
 import SafeAreaProvider from './SafeAreaProvider';
 import VerticalPager from './VerticalPager';
+import { videoTools } from './video-tools';
 
 const MAX_PHONE_WIDTH = 500;
 
 const nativeModules: NativeModules = {
   SafeAreaProvider,
   VerticalPager,
+  DateTimePicker,
   connectivity,
+  fileAccess,
+  videoTools,
   async shareLink({ url }) {
     await navigator.clipboard.writeText(url);
     showToast('Link copied. A phone opens its share sheet.');

@@ -1,13 +1,19 @@
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { createStore } from 'zustand';
+import DateTimePicker from '@/native/DateTimePicker';
 import { openDeepLink } from '@/native/open-deep-link';
 import VerticalPager from '@/native/VerticalPager';
+import { fakeFileAccess } from './fake-file-access';
+import { fakeVideoTools } from './fake-video-tools';
 
 export const fakeConnectivity = createStore(() => ({ isOnline: true, isCellular: false }));
 
 export const fakeNativeModules = {
   SafeAreaProvider,
   VerticalPager,
+  DateTimePicker,
+  fileAccess: fakeFileAccess,
+  videoTools: fakeVideoTools,
   connectivity: {
     subscribe(listener) {
       listener(fakeConnectivity.getState());
