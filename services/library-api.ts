@@ -1,5 +1,5 @@
-import { getCalendars } from 'expo-localization';
 import { api, getBody } from './api-client';
+import { getTimeZone } from './time-zone';
 
 export type LibraryListName = 'favorites' | 'liked' | 'history' | 'follows';
 
@@ -19,6 +19,7 @@ export async function clearHistory(): Promise<void> {
 
 /** The days are those of the device's time zone. */
 export function getWatchTime() {
-  const timeZone = getCalendars()[0].timeZone ?? undefined;
-  return api.GET('/me/watch-time', { params: { query: { timeZone } } }).then(getBody);
+  return api
+    .GET('/me/watch-time', { params: { query: { timeZone: getTimeZone() } } })
+    .then(getBody);
 }

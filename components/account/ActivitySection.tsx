@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import CountBadge from '@/components/ui/CountBadge';
 import MenuRow from '@/components/ui/MenuRow';
 import Section from '@/components/ui/Section';
-import { useWatchTime } from '@/hooks/library/use-watch-time';
+import { getWeekTotalSec, useWatchTime } from '@/hooks/library/use-watch-time';
 import { useUnreadCount } from '@/hooks/notifications/use-unread-count';
 import { formatDuration } from '@/services/format';
 
@@ -11,7 +11,7 @@ export default function ActivitySection() {
   const { t } = useTranslation();
   const unreadCount = useUnreadCount();
   const { data: watchTime } = useWatchTime();
-  const weeklySec = watchTime?.days.reduce((sum, day) => sum + day.watchedSec, 0);
+  const weeklySec = watchTime && getWeekTotalSec(watchTime);
 
   return (
     <Section title={t('account.activity.title')}>

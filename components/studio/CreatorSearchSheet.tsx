@@ -1,5 +1,5 @@
-import { useRef } from 'react';
 import BottomSheet, { type BottomSheetProps } from '@/components/ui/BottomSheet';
+import { useSheetCallback } from '@/hooks/use-sheet-callback';
 import CreatorSearch, { type CreatorSearchProps } from './CreatorSearch';
 
 type CreatorSearchSheetProps = CreatorSearchProps &
@@ -12,20 +12,10 @@ export default function CreatorSearchSheet({
   onSelectName,
   ...sheetProps
 }: CreatorSearchSheetProps) {
-  const pendingCallbackRef = useRef<() => void>(null);
-
-  function closeSheet(callback: () => void) {
-    pendingCallbackRef.current = callback;
-    sheetProps.onClose();
-  }
-
-  function runPendingCallback() {
-    pendingCallbackRef.current?.();
-    pendingCallbackRef.current = null;
-  }
+  const { closeSheet, handleHidden } = useSheetCallback(sheetProps.onClose);
 
   return (
-    <BottomSheet {...sheetProps} heightRatio={0.9} onHidden={runPendingCallback}>
+    <BottomSheet {...sheetProps} heightRatio={0.9} onHidden={handleHidden}>
       <CreatorSearch
         suggestions={suggestions}
         onSelect={(creator) => closeSheet(() => onSelect(creator))}

@@ -34,7 +34,7 @@ export default function SeriesManager({ series }: SeriesManagerProps) {
         emptyState={
           <EmptyState
             icon="filmstrip"
-            title={t('series.noEpisodes')}
+            title={t('studio.noEpisodesTitle')}
             message={t('studio.noEpisodesMessage')}
           />
         }

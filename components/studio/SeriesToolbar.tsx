@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Button from '@/components/ui/Button';
 import IconButton from '@/components/ui/IconButton';
+import { CONTROL_HEIGHT, RADIUS } from '@/constants/theme';
+import { useTheme } from '@/hooks/use-theme';
 import { deleteSeries } from '@/services/studio-api';
 import { showToast } from '@/services/toast';
 import { requestConfirmation } from '@/store/confirmation-store';
@@ -15,6 +17,7 @@ interface SeriesToolbarProps {
 
 export default function SeriesToolbar({ series }: SeriesToolbarProps) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const deletion = useMutation({
     mutationFn: () => deleteSeries(series.id),
     onSuccess() {
@@ -56,6 +59,7 @@ export default function SeriesToolbar({ series }: SeriesToolbarProps) {
           label={t('studio.deletion.label')}
           disabled={deletion.isPending}
           onPress={confirmDeletion}
+          style={[styles.deleteButton, { backgroundColor: colors.surfaceRaised }]}
         />
       )}
     </View>
@@ -65,4 +69,5 @@ export default function SeriesToolbar({ series }: SeriesToolbarProps) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   button: { flexGrow: 1, flexShrink: 1 },
+  deleteButton: { width: CONTROL_HEIGHT, height: CONTROL_HEIGHT, borderRadius: RADIUS.button },
 });

@@ -15,7 +15,7 @@ export default function StudioSeriesRow({ series }: StudioSeriesRowProps) {
   const pendingStatus = useEpisodeStatus(series.pendingEpisode);
   const episodes =
     series.totalEpisodeCount === 0
-      ? t('series.noEpisodes')
+      ? t('studio.noEpisodesTitle')
       : t('common.episodeCount', { count: series.totalEpisodeCount });
   const summary =
     series.owner.type === 'production' ? `${episodes} · ${series.owner.name}` : episodes;

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useSheetCallback } from '@/hooks/use-sheet-callback';
 import BottomSheet, { type BottomSheetProps } from './BottomSheet';
 import MenuRow, { type MenuRowProps } from './MenuRow';
 import SheetContent from './SheetContent';
@@ -19,27 +19,17 @@ interface ActionSheetProps extends Pick<
 
 /** Runs the selected action after the sheet has closed, so that the action can open another modal. */
 export default function ActionSheet({ actions, ...sheetProps }: ActionSheetProps) {
-  const selectedActionRef = useRef<SheetAction>(null);
-
-  function selectAction(action: SheetAction) {
-    selectedActionRef.current = action;
-    sheetProps.onClose();
-  }
-
-  function runSelectedAction() {
-    selectedActionRef.current?.onPress();
-    selectedActionRef.current = null;
-  }
+  const { closeSheet, handleHidden } = useSheetCallback(sheetProps.onClose);
 
   return (
-    <BottomSheet {...sheetProps} onHidden={runSelectedAction}>
+    <BottomSheet {...sheetProps} onHidden={handleHidden}>
       <SheetContent>
         {actions.map((action) => (
           <MenuRow
             key={action.title}
             {...action}
             hasChevron={false}
-            onPress={() => selectAction(action)}
+            onPress={() => closeSheet(action.onPress)}
           />
         ))}
       </SheetContent>

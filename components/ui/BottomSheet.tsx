@@ -77,6 +77,8 @@ export default function BottomSheet({
       backdropTransitionInTiming={durationMs}
       backdropTransitionOutTiming={durationMs}
       backdropOpacity={0.6}
+      // The default backdrop is a second, unlabeled button.
+      customBackdrop={<View style={styles.backdrop} />}
       deviceHeight={frame.height}
       statusBarTranslucent
       style={styles.modal}
@@ -107,6 +109,7 @@ export default function BottomSheet({
 
 const styles = StyleSheet.create({
   modal: { margin: 0 },
+  backdrop: { flex: 1, backgroundColor: 'black' },
   fill: { flex: 1 },
   sheet: { flexShrink: 1, borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
 });

@@ -29,7 +29,7 @@ export async function createCreator(name = 'Aoi Minase') {
 export async function launchAs(page, account, path = '/') {
   const state = { token: account.token, user: await account.api.get('/me') };
   // Any file of the preview's origin gives access to its storage, without starting the app.
-  await page.goto('/favicon.ico');
+  await page.goto('/metadata.json');
   await page.evaluate(
     (value) => {
       localStorage.clear();

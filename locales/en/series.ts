@@ -13,6 +13,6 @@ export default {
     title: 'Unlink your credit?',
     message: '“{{title}}” will leave your profile. Your name stays in its credits, without a link.',
     confirm: 'Unlink',
-    success: 'Credit unlinked',
+    success: 'Credit unlinked.',
   },
 } as const;

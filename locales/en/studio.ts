@@ -7,6 +7,7 @@ export default {
   newEpisode: 'New episode',
   noSeriesTitle: 'No series yet',
   noSeriesMessage: 'Start a series, then upload its first episode.',
+  noEpisodesTitle: 'No episodes yet',
   noEpisodesMessage: 'Upload a vertical video to make the first one.',
   seriesStatus: { published: 'Published', draft: 'Draft' },
   draftHint: 'Hidden until an episode is public',
@@ -30,6 +31,6 @@ export default {
     promptWithName: 'Find a creator, or type the name of someone who isn’t on Hitokoma.',
     noMatches: 'No creator has that name.',
     useName: 'Add “{{name}}”',
-    useNameDescription: 'Name only, with no link to a creator page',
+    useNameDescription: 'Name only, with no link',
   },
 } as const;

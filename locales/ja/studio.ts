@@ -10,6 +10,7 @@ export default {
   newEpisode: '新しいエピソード',
   noSeriesTitle: 'シリーズはまだありません',
   noSeriesMessage: 'シリーズを作って、第1話をアップロードしましょう。',
+  noEpisodesTitle: 'エピソードはまだありません',
   noEpisodesMessage: '縦長の動画をアップロードして、第1話を作りましょう。',
   seriesStatus: { published: '公開中', draft: '下書き' },
   draftHint: 'エピソードの公開までは非表示です',
