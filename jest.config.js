@@ -23,7 +23,12 @@ module.exports = {
       '<rootDir>/test/support/mock-libraries.ts',
       '<rootDir>/test/support/reset-state.ts',
     ],
-    moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+    moduleNameMapper: {
+      '^@/(.*)$': '<rootDir>/$1',
+      // The entry point that Metro selects. Babel cannot find the worklets in the CommonJS build.
+      'gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
     transformIgnorePatterns: [`/node_modules/(?!(${UNCOMPILED_PACKAGES.join('|')}))`],
     clearMocks: true,
   })),

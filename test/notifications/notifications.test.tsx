@@ -4,13 +4,6 @@ import { createFeedItem, createPage, createProfileSummary } from '@/test/support
 import { fakeApi } from '@/test/support/fake-api';
 import { renderApp, storeSession } from '@/test/support/render-app';
 
-// expo-linking reads the URL scheme from the configuration that a build embeds.
-jest.mock('expo-constants', () => ({
-  ...jest.requireActual('expo-constants'),
-  __esModule: true,
-  default: { executionEnvironment: 'bare', expoConfig: jest.requireActual('@/app.json').expo },
-}));
-
 const episode = createFeedItem({ id: 'episode-4', number: 4 });
 const production = createProfileSummary({ type: 'production', id: 'production-1', name: 'Kumo' });
 const unreadValues = { id: 'notification-1', read: false, createdAt: episode.publishedAt };

@@ -14,6 +14,13 @@ jest.mock(
 );
 jest.mock('expo-video', () => jest.requireActual('./fake-expo-video'));
 
+// expo-linking reads the URL scheme from the configuration that a build embeds.
+jest.mock('expo-constants', () => ({
+  ...jest.requireActual('expo-constants'),
+  __esModule: true,
+  default: { executionEnvironment: 'bare', expoConfig: jest.requireActual('@/app.json').expo },
+}));
+
 // The layout half of FlashList's jestSetup. Its other half refers to an export that 2.0.2 lacks.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
