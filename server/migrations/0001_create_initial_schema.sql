@@ -365,7 +365,7 @@ CREATE INDEX "series_search_order" ON "series" USING btree ("search_text" collat
 CREATE INDEX "series_search_characters" ON "series" USING gin (string_to_array("search_text", null));--> statement-breakpoint
 CREATE INDEX "series_search_tags" ON "series" USING gin ("search_tags");--> statement-breakpoint
 CREATE INDEX "watch_events_user" ON "watch_events" USING btree ("user_id","at");--> statement-breakpoint
-CREATE INDEX "watch_events_episode" ON "watch_events" USING btree ("episode_id","at");--> statement-breakpoint
+CREATE INDEX "watch_events_episode" ON "watch_events" USING btree ("episode_id","at","user_id","viewed","completed");--> statement-breakpoint
 CREATE INDEX "watch_events_completed" ON "watch_events" USING btree ("user_id","episode_id","at") WHERE "watch_events"."completed";--> statement-breakpoint
 CREATE INDEX "watch_history_user_newest" ON "watch_history" USING btree ("user_id","watched_at","episode_id");--> statement-breakpoint
 CREATE INDEX "watch_history_user_series" ON "watch_history" USING btree ("user_id","series_id","watched_at");--> statement-breakpoint

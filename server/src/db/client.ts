@@ -5,8 +5,14 @@ import type { Logger } from 'pino';
 const CONNECTION_TIMEOUT_MS = 10_000;
 export const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 
-export type Database = NodePgDatabase & { $client: pg.Pool };
-export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
+type DrizzleTransaction = Parameters<Parameters<NodePgDatabase['transaction']>[0]>[0];
+export type Transaction = DrizzleTransaction & { $client: pg.PoolClient };
+
+export interface Database extends NodePgDatabase {
+  $client: pg.Pool;
+  transaction<Result>(runQueries: (transaction: Transaction) => Promise<Result>): Promise<Result>;
+}
+
 export type Queryable = Database | Transaction;
 
 function createPool(databaseUrl: string, logger: Logger): pg.Pool {
@@ -29,16 +35,17 @@ function createPool(databaseUrl: string, logger: Logger): pg.Pool {
 
 export function connectDatabase(databaseUrl: string, logger: Logger): Database {
   const pool = createPool(databaseUrl, logger);
-  const db = drizzle(pool, DRIZZLE_OPTIONS);
   const connections = new WeakMap<pg.PoolClient, NodePgDatabase>();
 
   // Drizzle's own method never releases a connection on which BEGIN fails, so dropped connections
   // would exhaust the pool.
-  db.transaction = async (runQueries, options) => {
+  const runTransaction: Database['transaction'] = async (runQueries) => {
     const client = await pool.connect();
     const connection = connections.get(client) ?? drizzle(client, DRIZZLE_OPTIONS);
     connections.set(client, connection);
-    return connection.transaction(runQueries, options).finally(() => client.release());
+    return connection
+      .transaction((transaction) => runQueries(Object.assign(transaction, { $client: client })))
+      .finally(() => client.release());
   };
-  return db;
+  return Object.assign(drizzle(pool, DRIZZLE_OPTIONS), { transaction: runTransaction });
 }

@@ -1,14 +1,15 @@
 import { sql, type SQLWrapper } from 'drizzle-orm';
 import type { Database } from '../../db/client.ts';
 import { getDatabaseError, SQLSTATE } from '../../db/errors.ts';
-import { getOnlyRow } from '../../db/queries.ts';
+import { executePrepared, getOnlyRow } from '../../db/queries.ts';
 import { HttpError } from '../../http/errors.ts';
 
 /** Consecutive calendar days in a time zone. */
 export interface Period {
-  timeZone: string;
   /** As YYYY-MM-DD, oldest first. */
   dates: string[];
+  /** The first instant of each date. */
+  dayStarts: Date[];
   startsAt: Date;
 }
 
@@ -18,15 +19,16 @@ export async function getRecentPeriod(
   timeZone: string,
   dayCount: number,
 ): Promise<Period> {
+  const query = sql`
+    select array_agg(to_char(date, 'YYYY-MM-DD') order by date) as dates,
+      array_agg(date::timestamp at time zone ${timeZone} order by date) as "dayStarts",
+      min(date)::timestamp at time zone ${timeZone} as "startsAt"
+    from (
+      select (now() at time zone ${timeZone})::date - age as date
+      from generate_series(0, ${dayCount - 1}) age) days`;
   try {
-    const { rows } = await db.execute<{ dates: string[]; start: string }>(sql`
-      select array_agg(to_char(date, 'YYYY-MM-DD') order by date) as dates,
-        min(date)::timestamp at time zone ${timeZone} as start
-      from (
-        select (now() at time zone ${timeZone})::date - age as date
-        from generate_series(0, ${dayCount - 1}) age) days`);
-    const { dates, start } = getOnlyRow(rows);
-    return { timeZone, dates, startsAt: new Date(start) };
+    const { rows } = await executePrepared<Period>(db, query);
+    return getOnlyRow(rows);
   } catch (error) {
     if (getDatabaseError(error)?.code !== SQLSTATE.invalidParameter) throw error;
     throw new HttpError(
@@ -39,7 +41,9 @@ export async function getRecentPeriod(
   }
 }
 
-/** The column `date`: the day of `timestamp`, in the format of `period.dates`. */
-export function selectLocalDate(timestamp: SQLWrapper, { timeZone }: Period) {
-  return sql<string>`(${timestamp} at time zone ${timeZone})::date`.as('date');
+/** The column `date`: the day of a `timestamp` within the period, in the format of `dates`. */
+export function selectLocalDate(timestamp: SQLWrapper, { dates, dayStarts }: Period) {
+  // AT TIME ZONE would look up the zone by name for each row.
+  const dayNumber = sql`width_bucket(${timestamp}, ${sql.param(dayStarts)}::timestamptz[])`;
+  return sql<string>`(${sql.param(dates)}::date[])[${dayNumber}]`.as('date');
 }

@@ -1,4 +1,5 @@
 import { sql } from 'drizzle-orm';
+import { executePrepared } from '../../db/queries.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { loadFeedItems } from '../episodes/load-episodes.ts';
 import type { FeedItem } from '../episodes/schemas.ts';
@@ -12,7 +13,7 @@ export async function findEpisodeToContinue(
   dependencies: Dependencies,
   userId: string,
 ): Promise<FeedItem | null> {
-  const { rows } = await dependencies.db.execute<{ id: string }>(sql`
+  const query = sql`
     select resumed.id
     from (
       select series_id, watched_at from watch_history where user_id = ${userId}
@@ -22,7 +23,8 @@ export async function findEpisodeToContinue(
       select id from episodes
       where series_id = series.id and is_public and number >= ${selectResumeNumber(userId)}
       order by number limit 1) resumed
-    order by recent.watched_at desc limit 1`);
+    order by recent.watched_at desc limit 1`;
+  const { rows } = await executePrepared<{ id: string }>(dependencies.db, query);
   const [item] = await loadFeedItems(
     dependencies,
     userId,

@@ -1,3 +1,4 @@
+import { orderByIds } from '../../db/queries.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { loadSeriesSummaries } from '../series/load-series-summaries.ts';
 import { findEpisodeToContinue } from './continue-watching.ts';
@@ -18,24 +19,29 @@ function getMostFrequentTags(rows: SeriesRow[]): string[] {
     .map(([tag]) => tag);
 }
 
+function getCarouselIds(rows: SeriesRow[]): string[] {
+  return rows.slice(0, CAROUSEL_SIZE).map(({ id }) => id);
+}
+
 export async function getDiscovery(
   dependencies: Dependencies,
   viewerId: string | null,
 ): Promise<Discovery> {
-  const loadCarousel = (rows: SeriesRow[]) => {
-    const ids = rows.slice(0, CAROUSEL_SIZE).map(({ id }) => id);
-    return loadSeriesSummaries(dependencies, viewerId, ids);
-  };
-
   const [trending, newest, continueWatching] = await Promise.all([
     findTrendingSeries(dependencies.db, viewerId),
     findNewestSeries(dependencies.db, viewerId),
     viewerId ? findEpisodeToContinue(dependencies, viewerId) : null,
   ]);
+  const trendingIds = getCarouselIds(trending.items);
+  const newestIds = getCarouselIds(newest.items);
+  const summaries = await loadSeriesSummaries(dependencies, viewerId, [
+    ...trendingIds,
+    ...newestIds,
+  ]);
   return {
     tags: getMostFrequentTags([...trending.items, ...newest.items]),
-    trending: await loadCarousel(trending.items),
-    newReleases: await loadCarousel(newest.items),
+    trending: orderByIds(summaries, trendingIds),
+    newReleases: orderByIds(summaries, newestIds),
     continueWatching,
   };
 }

@@ -1,5 +1,10 @@
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
-import { cachePreparedQuery, orderByIds } from '../../db/queries.ts';
+import {
+  cachePreparedQuery,
+  idsParameter,
+  orderByIds,
+  viewerIdParameter,
+} from '../../db/queries.ts';
 import { episodes, likes, series } from '../../db/schema/index.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { createNotFoundError } from '../../http/errors.ts';
@@ -9,17 +14,16 @@ import { loadSeriesSummaries } from '../series/load-series-summaries.ts';
 import { canViewEpisode } from './episode-access.ts';
 import type { Episode, FeedItem } from './schemas.ts';
 
-const getEpisodesQuery = cachePreparedQuery((db) => {
-  const viewerId = sql.placeholder('viewerId');
-  return db
+const getEpisodesQuery = cachePreparedQuery((db) =>
+  db
     .select({
       ...getTableColumns(episodes),
-      isLiked: hasReaction(likes, viewerId, episodes.id),
+      isLiked: hasReaction(likes, viewerIdParameter, episodes.id),
       subtitleLanguages: sql<string[]>`array(
         select language from subtitles where episode_id = episodes.id order by language)`,
       progress: sql<Episode['progress']>`(
         select json_build_object('positionSec', position_sec, 'isCompleted', is_completed)
-        from watch_history where user_id = ${viewerId} and episode_id = episodes.id)`,
+        from watch_history where user_id = ${viewerIdParameter} and episode_id = episodes.id)`,
       nextEpisode: sql<Episode['nextEpisode']>`(
         select json_build_object('id', later.id, 'number', later.number) from episodes later
         where later.series_id = episodes.series_id and later.is_public and later.number > episodes.number
@@ -28,14 +32,14 @@ const getEpisodesQuery = cachePreparedQuery((db) => {
         select json_build_object('id', earlier.id, 'number', earlier.number) from episodes earlier
         where earlier.series_id = episodes.series_id and earlier.is_public and earlier.number < episodes.number
           and not exists (
-            select from watch_history where user_id = ${viewerId} and series_id = episodes.series_id)
+            select from watch_history where user_id = ${viewerIdParameter} and series_id = episodes.series_id)
         order by earlier.number limit 1)`,
     })
     .from(episodes)
     .innerJoin(series, eq(series.id, episodes.seriesId))
-    .where(and(sql`${episodes.id} = any(${sql.placeholder('ids')})`, canViewEpisode(viewerId)))
-    .prepare('load_episodes');
-});
+    .where(and(sql`${episodes.id} = any(${idsParameter})`, canViewEpisode(viewerIdParameter)))
+    .prepare('load_episodes'),
+);
 
 /** Returns the episodes that the viewer may see, in the order of `ids`. */
 export async function loadEpisodes(

@@ -1,7 +1,12 @@
 import { sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Database } from '../../db/client.ts';
-import { cachePreparedQuery, orderByIds } from '../../db/queries.ts';
+import {
+  cachePreparedQuery,
+  idsParameter,
+  orderByIds,
+  viewerIdParameter,
+} from '../../db/queries.ts';
 import { creatorProfiles, follows, productions } from '../../db/schema/index.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { serializeImage } from '../media/media-urls.ts';
@@ -21,10 +26,10 @@ function selectProfiles(
       name: table.name,
       avatar: table.avatar,
       followerCount: table.followerCount,
-      isFollowed: hasReaction(follows, sql.placeholder('viewerId'), idColumn),
+      isFollowed: hasReaction(follows, viewerIdParameter, idColumn),
     })
     .from(table)
-    .where(sql`${idColumn} = any(${sql.placeholder('ids')})`);
+    .where(sql`${idColumn} = any(${idsParameter})`);
 }
 
 const getProfilesQuery = cachePreparedQuery((db) =>

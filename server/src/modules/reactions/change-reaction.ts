@@ -1,8 +1,8 @@
 import { sql, type SQL } from 'drizzle-orm';
 import type { Transaction } from '../../db/client.ts';
-import { getOnlyRow } from '../../db/queries.ts';
+import { executePrepared } from '../../db/queries.ts';
 import { createNotFoundError } from '../../http/errors.ts';
-import { addTagWeights, TAG_WEIGHT_DELTAS } from '../recommendations/tag-weights.ts';
+import { createTagWeightUpdate, TAG_WEIGHT_DELTAS } from '../recommendations/tag-weights.ts';
 import { createCountUpdates, REACTIONS, type ReactionKind } from './reaction-counts.ts';
 import { selectLockRow, TARGETS } from './reaction-targets.ts';
 import type { ReactionState, Target } from './schemas.ts';
@@ -26,21 +26,21 @@ async function changeReaction(
   const target = TARGETS[targetType];
 
   // User, target, reaction: deletions of accounts and targets lock in the same order.
-  const { rowCount } = await transaction.execute(sql`
+  const lock = sql`
     ${selectLockRow(reaction)} and exists (select from users where id = ${userId} for key share)
-    for no key update`);
+    for no key update`;
+  const { rowCount } = await executePrepared(transaction, lock);
   if (rowCount === 0) return null;
 
   // One statement, because other reactions to the target wait during every round trip.
-  const { rows } = await transaction.execute<{ tags: string[] | null; count: number | null }>(sql`
-    with changed as (${statement} returning *), ${createCountUpdates(kind, targetType, sign)}
-    select (select applied_tags from changed) as tags, (
-      select ${REACTIONS[kind].countColumn} + ${sign} * (select count(*)::int from changed)
-      from ${target.table} where ${target.id} = ${targetId} and ${target.isPublic}) as count`);
-  const { tags, count } = getOnlyRow(rows);
-
-  if (tags) await addTagWeights(transaction, userId, tags, sign * TAG_WEIGHT_DELTAS[kind]);
-  return count;
+  const appliedTags = sql`(select applied_tags from changed)`;
+  const change = sql`
+    with changed as (${statement} returning *), ${createCountUpdates(kind, targetType, sign)},
+    updated_weights as (${createTagWeightUpdate(userId, appliedTags, sign * TAG_WEIGHT_DELTAS[kind])})
+    select ${REACTIONS[kind].countColumn} + ${sign} * (select count(*)::int from changed) as count
+    from ${target.table} where ${target.id} = ${targetId} and ${target.isPublic}`;
+  const { rows } = await executePrepared<{ count: number }>(transaction, change);
+  return rows[0]?.count ?? null;
 }
 
 /** Idempotent. Throws 404 unless the target is public. */

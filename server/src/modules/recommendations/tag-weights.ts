@@ -1,5 +1,4 @@
-import { sql } from 'drizzle-orm';
-import type { Transaction } from '../../db/client.ts';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 export const TAG_WEIGHT_DELTAS = {
   completed: 1,
@@ -11,22 +10,17 @@ export const TAG_WEIGHT_DELTAS = {
 };
 
 /**
- * Adds `delta` to the user's weight of each tag. One statement reads and writes the row, so no
- * concurrent update is lost, and `numeric` makes an undo exact. A weight of 0 is not stored.
+ * A statement that adds `delta` to the user's weight of each tag. It both reads and writes the row, so
+ * no concurrent update is lost, and `numeric` makes an undo exact. A weight of 0 is not stored.
  */
-export async function addTagWeights(
-  transaction: Transaction,
-  userId: string,
-  tags: string[],
-  delta: number,
-): Promise<void> {
-  if (tags.length === 0) return;
-  const deltas = JSON.stringify(Object.fromEntries(tags.map((tag) => [tag, delta])));
-  await transaction.execute(sql`
-    insert into preferences (user_id, tag_weights) values (${userId}, ${deltas})
+export function createTagWeightUpdate(userId: string, tags: SQLWrapper, delta: number): SQL {
+  return sql`
+    insert into preferences (user_id, tag_weights)
+    select ${userId}, jsonb_object_agg(tag, ${delta}::numeric)
+    from unnest(${tags}::text[]) tag having count(*) > 0
     on conflict (user_id) do update set updated_at = now(), tag_weights = jsonb_strip_nulls(
       preferences.tag_weights || (
         select jsonb_object_agg(
           key, nullif(value::numeric + coalesce((preferences.tag_weights -> key)::numeric, 0), 0))
-        from jsonb_each(excluded.tag_weights)))`);
+        from jsonb_each(excluded.tag_weights)))`;
 }

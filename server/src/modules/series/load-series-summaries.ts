@@ -1,5 +1,10 @@
 import { eq, sql } from 'drizzle-orm';
-import { cachePreparedQuery, orderByIds } from '../../db/queries.ts';
+import {
+  cachePreparedQuery,
+  idsParameter,
+  orderByIds,
+  viewerIdParameter,
+} from '../../db/queries.ts';
 import type { StoredImage } from '../../db/schema/columns.ts';
 import { creatorProfiles, favorites, follows, productions, series } from '../../db/schema/index.ts';
 import type { Dependencies } from '../../dependencies.ts';
@@ -7,9 +12,8 @@ import { serializeImage } from '../media/media-urls.ts';
 import { hasReaction } from '../reactions/has-reaction.ts';
 import type { SeriesSummary } from './series-summary-schema.ts';
 
-const getSeriesQuery = cachePreparedQuery((db) => {
-  const viewerId = sql.placeholder('viewerId');
-  return db
+const getSeriesQuery = cachePreparedQuery((db) =>
+  db
     .select({
       id: series.id,
       title: series.title,
@@ -22,21 +26,21 @@ const getSeriesQuery = cachePreparedQuery((db) => {
         name: sql<string>`coalesce(${creatorProfiles.name}, ${productions.name})`,
         avatar: sql<StoredImage | null>`coalesce(${creatorProfiles.avatar}, ${productions.avatar})`,
         followerCount: sql<number>`coalesce(${creatorProfiles.followerCount}, ${productions.followerCount})`,
-        isFollowed: hasReaction(follows, viewerId, series.ownerId),
+        isFollowed: hasReaction(follows, viewerIdParameter, series.ownerId),
       },
       episodeCount: series.episodeCount,
       totalDurationSec: series.totalDurationSec,
       likeCount: series.likeCount,
       favoriteCount: series.favoriteCount,
-      isFavorited: hasReaction(favorites, viewerId, series.id),
-      isFollowed: hasReaction(follows, viewerId, series.id),
+      isFavorited: hasReaction(favorites, viewerIdParameter, series.id),
+      isFollowed: hasReaction(follows, viewerIdParameter, series.id),
     })
     .from(series)
     .leftJoin(creatorProfiles, eq(creatorProfiles.userId, series.ownerCreatorId))
     .leftJoin(productions, eq(productions.id, series.ownerProductionId))
-    .where(sql`${series.id} = any(${sql.placeholder('ids')})`)
-    .prepare('load_series_summaries');
-});
+    .where(sql`${series.id} = any(${idsParameter})`)
+    .prepare('load_series_summaries'),
+);
 
 /** Returns series in the order of `ids`. The query that selected `ids` has checked access. */
 export async function loadSeriesSummaries(

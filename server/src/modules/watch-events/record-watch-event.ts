@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Database, Transaction } from '../../db/client.ts';
+import { executePrepared } from '../../db/queries.ts';
 import { episodes, series, watchEvents, watchHistory } from '../../db/schema/index.ts';
 import { createNotFoundError } from '../../http/errors.ts';
-import { addTagWeights, TAG_WEIGHT_DELTAS } from '../recommendations/tag-weights.ts';
+import { createTagWeightUpdate, TAG_WEIGHT_DELTAS } from '../recommendations/tag-weights.ts';
 import { classifyWatch } from './classify-watch.ts';
 import type { WatchEvent } from './schemas.ts';
 
@@ -83,6 +84,9 @@ export function recordWatchEvent(db: Database, userId: string, event: WatchEvent
         watchedAt: at,
       });
     }
-    await addTagWeights(transaction, userId, episode.tags, TAG_WEIGHT_DELTAS[outcome]);
+    await executePrepared(
+      transaction,
+      createTagWeightUpdate(userId, sql.param(episode.tags), TAG_WEIGHT_DELTAS[outcome]),
+    );
   });
 }
