@@ -7,4 +7,7 @@ const config = getDefaultConfig(__dirname);
 const serverDirectory = path.join(__dirname, 'server', path.sep);
 config.resolver.blockList.push(new RegExp(`^${escapeRegExp(serverDirectory)}`));
 
+// A release bundle has this value inlined, and Metro's cache key does not cover it.
+config.cacheVersion = process.env.EXPO_PUBLIC_API_URL ?? '';
+
 module.exports = config;

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { notifyManager } from '@tanstack/react-query';
+import { notifyManager, onlineManager } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
 import { i18n } from '@/locales';
 import { queryClient } from '@/services/query-client';
@@ -23,6 +23,7 @@ queryClient.setDefaultOptions({
 beforeEach(async () => {
   fakeApi.reset();
   fakeConnectivity.setState({ isOnline: true, isCellular: false });
+  onlineManager.setOnline(true);
   queryClient.clear();
   resetAccountStores();
   [useSettingsStore, useNetworkStore, useConfirmationStore].forEach(resetStore);
