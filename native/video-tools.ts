@@ -6,24 +6,36 @@ import type { CompressionOptions, VideoTools } from '@/types/native-modules';
 /** Compressions run one at a time: on Android they share one flag, so canceling one stops all. */
 let compressionQueue = Promise.resolve();
 
-async function runCompressor(
+function runCompressor(
   videoUri: string,
   { maxEdgePixels, bitsPerSec, signal, onProgress }: CompressionOptions,
 ): Promise<string> {
-  if (signal.aborted) throw new Error(`Compression of ${videoUri} was canceled`);
-  return Video.compress(
-    videoUri,
-    {
-      // The default method chooses its own bitrate, and the default size is 640 pixels.
-      compressionMethod: 'manual',
-      maxSize: maxEdgePixels,
-      bitrate: bitsPerSec,
-      progressDivider: 1,
-      getCancellationId: (cancellationId) =>
-        signal.addEventListener('abort', () => Video.cancelCompression(cancellationId)),
-    },
-    onProgress,
-  );
+  return new Promise((resolve, reject) => {
+    let cancellationId: string | undefined;
+
+    // On Android, the promise of a canceled compression does not always settle.
+    function cancelCompression() {
+      if (cancellationId) Video.cancelCompression(cancellationId);
+      reject(new Error(`Compression of ${videoUri} was canceled`));
+    }
+
+    if (signal.aborted) return cancelCompression();
+    signal.addEventListener('abort', cancelCompression);
+    Video.compress(
+      videoUri,
+      {
+        // The default method chooses its own bitrate, and the default size is 640 pixels.
+        compressionMethod: 'manual',
+        maxSize: maxEdgePixels,
+        bitrate: bitsPerSec,
+        progressDivider: 1,
+        getCancellationId: (id) => (cancellationId = id),
+      },
+      onProgress,
+    )
+      .finally(() => signal.removeEventListener('abort', cancelCompression))
+      .then(resolve, reject);
+  });
 }
 
 async function waitUntilForeground(): Promise<void> {

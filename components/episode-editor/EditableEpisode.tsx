@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import QueryContent from '@/components/ui/QueryContent';
+import EditableSeriesGate from '@/components/studio/EditableSeriesGate';
+import QueryFallback from '@/components/ui/QueryFallback';
 import { useEditedEpisode } from '@/hooks/episode-editor/use-editor-queries';
+import { isNotFoundError } from '@/services/api-error';
 import type { Episode } from '@/types/api';
-import SeriesEditorGate from './SeriesEditorGate';
 
 interface EditableEpisodeProps {
   episodeId: string;
@@ -10,16 +11,16 @@ interface EditableEpisodeProps {
   children: (episode: Episode) => ReactNode;
 }
 
-/** Loads an episode, and renders `children` if the user may edit it. */
+/** Loads an episode, and mounts `children` only for one of its editors. */
 export default function EditableEpisode({ episodeId, skeleton, children }: EditableEpisodeProps) {
   const query = useEditedEpisode(episodeId);
+  const episode = query.data;
+
+  if (!episode || isNotFoundError(query.error))
+    return <QueryFallback query={query} skeleton={skeleton} />;
   return (
-    <QueryContent query={query} skeleton={skeleton}>
-      {(episode) => (
-        <SeriesEditorGate key={episode.id} seriesId={episode.seriesId} skeleton={skeleton}>
-          {children(episode)}
-        </SeriesEditorGate>
-      )}
-    </QueryContent>
+    <EditableSeriesGate key={episode.id} seriesId={episode.seriesId}>
+      {() => children(episode)}
+    </EditableSeriesGate>
   );
 }

@@ -16,7 +16,6 @@ import EpisodeVideo from './EpisodeVideo';
 import ModerationNotice from './ModerationNotice';
 import ReleaseTimeRow from './ReleaseTimeRow';
 import SubtitlesRow from './SubtitlesRow';
-import VideoPrompt from './VideoPrompt';
 
 interface EpisodeEditorProps {
   /** Undefined until a new episode's video is picked. */
@@ -47,11 +46,7 @@ export default function EpisodeEditor({
   return (
     <FormLayout footer={footer}>
       {episode && <ModerationNotice state={episode.moderationState} />}
-      {episode ? (
-        <EpisodeVideo episode={episode} selection={selection} />
-      ) : (
-        <VideoPrompt selection={selection} />
-      )}
+      <EpisodeVideo episode={episode} selection={selection} />
       {selection.isAccessDenied && <PhotoAccessNotice />}
       <EpisodeFields form={form} />
       <View style={styles.rows}>

@@ -5,17 +5,22 @@ import { describeFailureReason } from '@/services/upload-text';
 import type { Episode } from '@/types/api';
 import PendingVideo from './PendingVideo';
 import PlayableVideo from './PlayableVideo';
+import UnsentVideo from './UnsentVideo';
 import VideoProblem from './VideoProblem';
 import VideoPrompt from './VideoPrompt';
 
 interface EpisodeVideoProps {
-  episode: Episode;
+  episode: Episode | undefined;
   selection: VideoSelection;
 }
 
 export default function EpisodeVideo({ episode, selection }: EpisodeVideoProps) {
   const { t } = useTranslation();
-  const upload = useUploadProgress(episode.id);
+  const upload = useUploadProgress(episode?.id);
+
+  if (selection.unsentVideo)
+    return <UnsentVideo video={selection.unsentVideo} selection={selection} />;
+  if (!episode) return <VideoPrompt selection={selection} />;
 
   if (episode.status === 'ready' || episode.status === 'published') {
     return <PlayableVideo episode={episode} />;

@@ -22,6 +22,7 @@ export default function SubtitleTrackRow({
   const { t } = useTranslation();
   const { cues, confirmRemoval, isRemoving } = useSubtitleTrack(episodeId, language);
   const languageName = getLanguageName(language);
+  const firstCue = cues?.find((cue) => cue.text !== '');
 
   return (
     <Card aria-busy={isRemoving} style={[styles.row, isRemoving && styles.removing]}>
@@ -29,10 +30,8 @@ export default function SubtitleTrackRow({
         <AppText variant="bodyStrong">{languageName}</AppText>
         {cues && (
           <AppText variant="secondary" color="textSecondary" numberOfLines={1}>
-            {t('episodeEditor.subtitles.summary', {
-              count: cues.length,
-              firstCue: cues.find((cue) => cue.text)?.text ?? '',
-            })}
+            {t('episodeEditor.subtitles.lineCount', { count: cues.length })}
+            {firstCue && ` · ${firstCue.text}`}
           </AppText>
         )}
       </View>

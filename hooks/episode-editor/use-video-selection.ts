@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ImagePickerAsset } from 'expo-image-picker';
 import { useLibraryPicker } from '@/hooks/media/use-library-picker';
 import { useNativeModules } from '@/hooks/use-native-modules';
+import { ApiError } from '@/services/api-error';
 import type { EpisodeDetails } from '@/services/episode-form';
 import { showToast } from '@/services/toast';
 import { VideoFileError } from '@/services/upload-files';
@@ -12,6 +13,9 @@ import type { EpisodeForm } from './use-episode-form';
 
 export interface VideoSelection {
   selectVideo: () => void;
+  /** The picked video, when its episode could not be created. */
+  unsentVideo: ImagePickerAsset | null;
+  sendVideo: (asset: ImagePickerAsset) => void;
   isBusy: boolean;
   isAccessDenied: boolean;
 }
@@ -41,6 +45,8 @@ export function useVideoSelection(
 
   return {
     selectVideo: () => form.runIfValid(pickAndUpload),
+    unsentVideo: mutation.isError && mutation.error instanceof ApiError ? mutation.variables : null,
+    sendVideo: (asset) => form.runIfValid(() => mutation.mutate(asset)),
     isBusy: isPicking || mutation.isPending,
     isAccessDenied,
   };
