@@ -1,6 +1,7 @@
+import { createElement } from 'react';
+import { View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { createStore } from 'zustand';
-import DateTimePicker from '@/native/DateTimePicker';
 import { openDeepLink } from '@/native/open-deep-link';
 import VerticalPager from '@/native/VerticalPager';
 import { fakeFileAccess } from './fake-file-access';
@@ -11,7 +12,7 @@ export const fakeConnectivity = createStore(() => ({ isOnline: true, isCellular:
 export const fakeNativeModules = {
   SafeAreaProvider,
   VerticalPager,
-  DateTimePicker,
+  DateTimePicker: (props) => createElement(View, { testID: 'date-time-picker', ...props }),
   fileAccess: fakeFileAccess,
   videoTools: fakeVideoTools,
   connectivity: {
