@@ -1,6 +1,6 @@
 import { createVideoPlayer, type VideoSource } from 'expo-video';
 import clamp from 'lodash/clamp';
-import type { PlaybackStore } from '@/store/playback-store';
+import { selectIsInterrupted, type PlaybackStore } from '@/store/playback-store';
 import { useSettingsStore } from '@/store/settings-store';
 
 const TIME_UPDATE_INTERVAL_SEC = 0.1;
@@ -12,8 +12,9 @@ export function attachPlayer(playback: PlaybackStore, source: VideoSource, isLoo
   const player = createVideoPlayer(source);
   player.loop = isLooping;
   player.bufferOptions = BUFFER_OPTIONS;
-  player.keepScreenOnWhilePlaying = true;
   player.allowsExternalPlayback = false;
+  // By default, an Android player that has never played keeps the screen on too.
+  player.keepScreenOnWhilePlaying = false;
   // iOS's default mode stops other apps' audio even while the video is muted.
   player.audioMixingMode = 'auto';
   player.muted = useSettingsStore.getState().isMuted;
@@ -23,8 +24,11 @@ export function attachPlayer(playback: PlaybackStore, source: VideoSource, isLoo
   });
   const subscriptions = [
     player.addListener('statusChange', ({ status }) => playback.setState({ status })),
+    player.addListener('playingChange', ({ isPlaying }) => playback.setState({ isPlaying })),
     player.addListener('timeUpdate', ({ currentTime }) => {
-      if (!playback.getState().isScrubbing) playback.setState({ positionSec: currentTime });
+      const { isStarted, status } = playback.getState();
+      // Until the source has loaded, iOS reports 0 instead of the requested position.
+      if (isStarted && status === 'readyToPlay') playback.setState({ positionSec: currentTime });
     }),
     player.addListener('playToEnd', () => playback.setState({ hasEnded: !isLooping })),
   ];
@@ -34,7 +38,7 @@ export function attachPlayer(playback: PlaybackStore, source: VideoSource, isLoo
     unsubscribeFromSettings();
     subscriptions.forEach((subscription) => subscription.remove());
     stopPlayback(playback);
-    playback.setState({ player: null, status: 'idle', hasFirstFrame: false });
+    playback.setState({ player: null, status: 'idle', isPlaying: false, hasFirstFrame: false });
     player.release();
   };
 }
@@ -57,23 +61,26 @@ export function startPlayback(playback: PlaybackStore): void {
   if (!player) return;
   if (hasEnded) seekTo(playback, 0);
   player.timeUpdateEventInterval = TIME_UPDATE_INTERVAL_SEC;
+  player.keepScreenOnWhilePlaying = true;
   player.play();
+  playback.setState({ isStarted: true });
 }
 
 export function stopPlayback(playback: PlaybackStore): void {
   const { player } = playback.getState();
   if (!player) return;
+  playback.setState({ isStarted: false });
   player.pause();
+  player.keepScreenOnWhilePlaying = false;
   // Android emits timeUpdate while paused too.
   player.timeUpdateEventInterval = 0;
 }
 
 export function togglePause(playback: PlaybackStore): void {
-  const { player, status, isPaused } = playback.getState();
-  // The system pauses the player when headphones disconnect or another app takes the audio focus.
-  const isInterrupted = !isPaused && status === 'readyToPlay' && !player?.playing;
-  if (isInterrupted) startPlayback(playback);
-  else if (player && status !== 'error') playback.setState({ isPaused: !isPaused });
+  const state = playback.getState();
+  if (!state.player || state.status === 'error') return;
+  if (selectIsInterrupted(state)) state.player.play();
+  else playback.setState({ isPaused: !state.isPaused });
 }
 
 export function setScrubbing(playback: PlaybackStore, isScrubbing: boolean): void {

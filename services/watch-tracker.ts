@@ -4,6 +4,7 @@ import type { WatchEvent } from '@/types/api';
 import { saveDraftWatchEvent, submitWatchEvent } from './watch-event-queue';
 
 const MIN_VIEW_SEC = 3;
+const COMPLETION_RATIO = 0.9;
 const SEGMENTS_PER_SEC = 10;
 /** A longer step between two time updates is an update from before a seek, not playback. */
 const MAX_PLAYBACK_STEP_SEC = 2;
@@ -16,7 +17,10 @@ export class WatchTracker {
   private positionSec = 0;
   private hasSubmittedEvent = false;
 
-  constructor(private readonly episodeId: string) {}
+  constructor(
+    private readonly episodeId: string,
+    private readonly durationSec: number,
+  ) {}
 
   recordPlayback(startSec: number, endSec: number): void {
     this.positionSec = endSec;
@@ -34,19 +38,24 @@ export class WatchTracker {
   /** The system can terminate a backgrounded app, so the visit so far is saved. */
   suspendVisit(): void {
     const event = this.createEvent();
-    if (event && event.watchedSec >= MIN_VIEW_SEC) saveDraftWatchEvent(event);
+    if (event && this.isView(event)) saveDraftWatchEvent(event);
   }
 
   /** The server lowers the tag weights for a short visit, which only a swipe away justifies. */
   endVisit(cause: 'swipe' | 'navigation'): void {
     const event = this.createEvent();
     const canBeSkip = cause === 'swipe' && !this.hasSubmittedEvent;
-    if (event && (event.watchedSec >= MIN_VIEW_SEC || canBeSkip)) {
+    if (event && (this.isView(event) || canBeSkip)) {
       submitWatchEvent(event);
       this.hasSubmittedEvent = true;
       this.eventId = randomUUID();
     }
     this.playedSegments.clear();
+  }
+
+  /** The shortest episodes are complete before MIN_VIEW_SEC. */
+  private isView({ watchedSec }: WatchEvent): boolean {
+    return watchedSec >= Math.min(MIN_VIEW_SEC, this.durationSec * COMPLETION_RATIO);
   }
 
   private createEvent(): Required<WatchEvent> | null {

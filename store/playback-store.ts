@@ -10,6 +10,10 @@ export interface PlaybackState {
   durationSec: number;
   /** Distinguishes a seek from playback when `positionSec` changes. */
   seekCount: number;
+  /** The app has told the player to play. */
+  isStarted: boolean;
+  /** The player reports that it plays. */
+  isPlaying: boolean;
   /** Paused by the viewer. */
   isPaused: boolean;
   isScrubbing: boolean;
@@ -27,7 +31,14 @@ export function createPlaybackStore(positionSec: number, durationSec: number): P
     positionSec,
     durationSec,
     seekCount: 0,
+    isStarted: false,
+    isPlaying: false,
     isPaused: false,
     isScrubbing: false,
   }));
+}
+
+/** The system pauses a player when a call or another app takes the audio focus. */
+export function selectIsInterrupted({ isStarted, status, isPlaying }: PlaybackState): boolean {
+  return isStarted && status === 'readyToPlay' && !isPlaying;
 }

@@ -9,7 +9,7 @@ import { ANIMATION_DURATION_MS } from '@/constants/theme';
 import { useLike } from '@/hooks/use-reaction';
 import { requireSignIn } from '@/services/navigation';
 import { togglePause } from '@/services/playback';
-import type { PlaybackStore } from '@/store/playback-store';
+import { selectIsInterrupted, type PlaybackStore } from '@/store/playback-store';
 import type { FeedItem } from '@/types/api';
 import DoubleTapHeart from './DoubleTapHeart';
 import NextEpisodeHint from './NextEpisodeHint';
@@ -39,7 +39,7 @@ export default function EpisodeGestures({
 }: EpisodeGesturesProps) {
   const { t } = useTranslation();
   const like = useLike('episode', item);
-  const isPaused = useStore(playback, (state) => state.isPaused);
+  const isPaused = useStore(playback, (state) => state.isPaused || selectIsInterrupted(state));
   const [heart, setHeart] = useState<{ key: number; x: number; y: number }>();
   const swipeRatio = useSharedValue(0);
   const nextEpisode = isPreview ? null : item.nextEpisode;
@@ -50,10 +50,12 @@ export default function EpisodeGestures({
   }
 
   const tap = Gesture.Tap()
+    .withTestId('tap')
     .maxDistance(MAX_TAP_DISTANCE)
     .runOnJS(true)
     .onStart(() => togglePause(playback));
   const doubleTap = Gesture.Tap()
+    .withTestId('double-tap')
     .enabled(!isPreview)
     .numberOfTaps(2)
     .maxDelay(DOUBLE_TAP_DELAY_MS)
@@ -61,6 +63,7 @@ export default function EpisodeGestures({
     .runOnJS(true)
     .onStart((point) => requireSignIn(() => likeAtPoint(point)));
   const leftSwipe = Gesture.Pan()
+    .withTestId('left-swipe')
     .enabled(nextEpisode !== null)
     .activeOffsetX(-SWIPE_ACTIVATION_DISTANCE)
     .failOffsetX(MAX_TAP_DISTANCE)
@@ -72,9 +75,10 @@ export default function EpisodeGestures({
       swipeRatio.set(withTiming(0, { duration: ANIMATION_DURATION_MS }));
     });
 
+  const tapLabel = t(isPaused ? 'feed.player.play' : 'feed.player.pause');
   // A screen reader takes over the swipe gestures, so paging is also offered as actions.
   const actions = [
-    { name: 'activate', label: t(isPaused ? 'feed.player.play' : 'feed.player.pause') },
+    { name: 'activate', label: tapLabel },
     { name: 'next', label: t('feed.player.next') },
     { name: 'previous', label: t('feed.player.previous') },
   ];
@@ -89,7 +93,7 @@ export default function EpisodeGestures({
       <View
         accessible
         role="button"
-        aria-label={t(isPaused ? 'feed.player.play' : 'feed.player.pause')}
+        aria-label={tapLabel}
         accessibilityActions={actions}
         onAccessibilityAction={performAction}
         style={StyleSheet.absoluteFill}

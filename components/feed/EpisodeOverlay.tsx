@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 import SubtitleCue from '@/components/playback/SubtitleCue';
 import { SCREEN_MARGIN } from '@/constants/theme';
 import type { PlaybackStore } from '@/store/playback-store';
@@ -28,12 +27,12 @@ export default function EpisodeOverlay({
   onOpenSheet,
 }: EpisodeOverlayProps) {
   const { t } = useTranslation();
-  const isScrubbing = useStore(playback, (state) => state.isScrubbing);
 
   return (
-    <View style={[styles.overlay, isScrubbing && styles.hidden]}>
+    <View style={styles.overlay}>
       <View style={styles.column}>
         <View style={styles.subtitles}>
+          <View style={styles.subtitleSpacer} />
           <SubtitleCue episode={item} playback={playback} />
         </View>
         <EpisodeCaption item={item} />
@@ -46,6 +45,7 @@ export default function EpisodeOverlay({
         )}
       </View>
       <View style={styles.rail}>
+        {mode !== 'preview' && <View style={styles.railShade} />}
         {mode !== 'preview' && <ActionRail item={item} onOpenSheet={onOpenSheet} />}
         {mode === 'preview' && item.subtitleLanguages.length > 0 && (
           <RailButton
@@ -61,16 +61,29 @@ export default function EpisodeOverlay({
 
 const styles = StyleSheet.create({
   overlay: {
-    position: 'absolute',
-    left: SCREEN_MARGIN,
-    right: 0,
-    bottom: 12,
+    marginLeft: SCREEN_MARGIN,
+    marginBottom: 12,
     flexDirection: 'row',
     alignItems: 'flex-end',
     pointerEvents: 'box-none',
   },
-  hidden: { opacity: 0 },
   column: { flex: 1, pointerEvents: 'box-none' },
-  subtitles: { marginLeft: RAIL_WIDTH - SCREEN_MARGIN, marginBottom: 24, pointerEvents: 'none' },
+  subtitles: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    marginBottom: 20,
+    pointerEvents: 'none',
+  },
+  // Centers a short cue on the screen, and shrinks before a long one wraps.
+  subtitleSpacer: { width: RAIL_WIDTH - SCREEN_MARGIN, flexShrink: 1 },
   rail: { width: RAIL_WIDTH, alignItems: 'center' },
+  // Keeps the white icons legible over a bright frame.
+  railShade: {
+    position: 'absolute',
+    top: 88,
+    bottom: 64,
+    right: -1,
+    width: 1,
+    boxShadow: '0 0 64px 64px #00000047',
+  },
 });

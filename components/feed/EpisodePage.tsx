@@ -1,5 +1,6 @@
 import { memo, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
+import PlaybackError from '@/components/playback/PlaybackError';
 import PlaybackIndicator from '@/components/playback/PlaybackIndicator';
 import Scrubber from '@/components/playback/Scrubber';
 import VideoSurface from '@/components/playback/VideoSurface';
@@ -39,7 +40,12 @@ function EpisodePage({
   onOpenSheet,
 }: EpisodePageProps) {
   const item = usePersonalizedItem(entry);
-  const { playback, retryPlayback } = usePlayback(item, { mode, isCurrent, hasPlayer, canPlay });
+  const { playback, hasFailed, isRetrying, retryPlayback } = usePlayback(item, {
+    mode,
+    isCurrent,
+    hasPlayer,
+    canPlay,
+  });
   useWatchTracking(playback, { episodeId: item.id, isCurrent, isEnabled: mode !== 'preview' });
 
   useEffect(() => {
@@ -64,15 +70,17 @@ function EpisodePage({
         onScrollBy={(pageCount) => onScrollToPage(index + pageCount)}
         onOpenEpisode={onOpenEpisode}
       />
-      <Scrubber playback={playback} />
-      <EpisodeOverlay
-        item={item}
-        mode={mode}
-        playback={playback}
-        onOpenEpisode={onOpenEpisode}
-        onOpenSheet={onOpenSheet}
-      />
-      {isCurrent && hasPlayer && <PlaybackIndicator playback={playback} onRetry={retryPlayback} />}
+      <PlaybackIndicator playback={playback} />
+      <Scrubber playback={playback}>
+        <EpisodeOverlay
+          item={item}
+          mode={mode}
+          playback={playback}
+          onOpenEpisode={onOpenEpisode}
+          onOpenSheet={onOpenSheet}
+        />
+      </Scrubber>
+      {hasFailed && <PlaybackError isRetrying={isRetrying} onRetry={retryPlayback} />}
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
-import { useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useIsForeground } from '@/hooks/feed/use-is-foreground';
 import type { Pager } from '@/hooks/feed/use-pager';
 import { usePlayerOwnership } from '@/hooks/feed/use-player-ownership';
@@ -10,6 +10,8 @@ import type { FeedMode, FeedSheetName } from '@/types/feed';
 import EpisodePage from './EpisodePage';
 import FeedBanner from './FeedBanner';
 import FeedSheets from './FeedSheets';
+
+const INITIAL_ASPECT_RATIO = 9 / 16;
 
 interface EpisodePagerProps {
   mode: FeedMode;
@@ -24,15 +26,14 @@ interface EpisodePagerProps {
 /** Mounts only the current page and its two neighbors, which limits the players to three. */
 export default function EpisodePager({
   mode,
-  pager: { items, currentIndex, isBetweenPages, remountCount, scrollToPage, viewProps },
+  pager: { items, currentIndex, isBetweenPages, remountCount, scrollToPage, endScroll, viewProps },
   lastPage,
   isCached = false,
   onRetry,
   onOpenEpisode,
 }: EpisodePagerProps) {
   const { VerticalPager } = useNativeModules();
-  const window = useWindowDimensions();
-  const [aspectRatio, setAspectRatio] = useState(window.width / window.height);
+  const [aspectRatio, setAspectRatio] = useState(INITIAL_ASPECT_RATIO);
   const [openSheetName, setOpenSheetName] = useState<FeedSheetName | null>(null);
   const isConnected = useNetworkStore((state) => state.isOnline) && !isCached;
   const isPlayerOwner = usePlayerOwnership();
@@ -42,6 +43,9 @@ export default function EpisodePager({
   const currentItem = items[currentIndex];
   const canPlay = isFocused && isForeground && !isBetweenPages && !openSheetName;
   const pageCount = items.length + (lastPage ? 1 : 0);
+
+  // A pager that unmounts during a swipe never reports 'idle'.
+  useEffect(() => endScroll, [endScroll]);
 
   function measurePage({ nativeEvent: { layout } }: LayoutChangeEvent) {
     if (layout.height > 0) setAspectRatio(layout.width / layout.height);

@@ -23,20 +23,21 @@ export default function EpisodeShortcuts({
 
   return (
     <View style={styles.chips}>
-      <Chip label={positionLabel} fill="surfaceRaised" onPress={onOpenEpisodeList} />
+      {startEpisode ? (
+        <Chip
+          label={t('feed.startEpisode', { number: startEpisode.number })}
+          fill="surfaceRaised"
+          onPress={() => onOpenEpisode(startEpisode.id)}
+        />
+      ) : (
+        <Chip label={positionLabel} fill="surfaceRaised" onPress={onOpenEpisodeList} />
+      )}
       {nextEpisode && (
         <Chip
           label={t('feed.nextEpisode', { number: nextEpisode.number })}
           fill="accent"
           trailingIcon="skip-next"
           onPress={() => onOpenEpisode(nextEpisode.id)}
-        />
-      )}
-      {startEpisode && (
-        <Chip
-          label={t('feed.startEpisode', { number: startEpisode.number })}
-          fill="surfaceRaised"
-          onPress={() => onOpenEpisode(startEpisode.id)}
         />
       )}
     </View>

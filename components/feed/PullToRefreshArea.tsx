@@ -35,6 +35,7 @@ export default function PullToRefreshArea({
   const pullRatio = useSharedValue(0);
 
   const pullGesture = Gesture.Pan()
+    .withTestId('pull-to-refresh')
     .enabled(isEnabled)
     .activeOffsetY(ACTIVATION_DISTANCE)
     .failOffsetY(-ACTIVATION_DISTANCE)

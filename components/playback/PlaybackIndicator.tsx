@@ -1,50 +1,44 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import AppText from '@/components/ui/AppText';
-import Button from '@/components/ui/Button';
-import Card from '@/components/ui/Card';
 import Icon from '@/components/ui/Icon';
 import { RADIUS } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
-import type { PlaybackStore } from '@/store/playback-store';
-import BufferingSpinner from './BufferingSpinner';
+import { selectIsInterrupted, type PlaybackStore } from '@/store/playback-store';
+import DelayedContent from './DelayedContent';
 
 interface PlaybackIndicatorProps {
   playback: PlaybackStore;
-  onRetry: () => void;
 }
 
-/** Shows why the video is not moving: it failed, is paused or is buffering. */
-export default function PlaybackIndicator({ playback, onRetry }: PlaybackIndicatorProps) {
+/** Shows why the video is not moving: it is paused, interrupted or buffering. */
+export default function PlaybackIndicator({ playback }: PlaybackIndicatorProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const status = useStore(playback, (state) => state.status);
-  const isPaused = useStore(playback, (state) => state.isPaused);
-  const isScrubbing = useStore(playback, (state) => state.isScrubbing);
+  const isPaused = useStore(playback, (state) => state.isPaused && !state.isScrubbing);
+  const isInterrupted = useStore(playback, selectIsInterrupted);
+  const isBuffering = useStore(playback, (state) => state.isStarted && state.status === 'loading');
 
-  if (status === 'error') {
-    return (
-      <View style={[styles.center, styles.interactive]}>
-        <Card role="alert" aria-live="polite" style={styles.errorCard}>
-          <Icon name="alert-circle-outline" size={32} color="danger" />
-          <AppText variant="bodyStrong" align="center">
-            {t('feed.player.error')}
-          </AppText>
-          <Button label={t('common.actions.retry')} onPress={onRetry} style={styles.retryButton} />
-        </Card>
-      </View>
-    );
-  }
-  if (isScrubbing) return null;
+  const discStyle = [styles.disc, { backgroundColor: colors.scrim }];
+  const playIcon = (
+    <View style={discStyle}>
+      <Icon name="play" size={44} />
+    </View>
+  );
   return (
     <View style={styles.center}>
-      {isPaused && (
-        <View style={[styles.disc, { backgroundColor: colors.scrim }]}>
-          <Icon name="play" size={44} />
-        </View>
+      {isPaused && playIcon}
+      {isInterrupted && <DelayedContent>{playIcon}</DelayedContent>}
+      {isBuffering && (
+        <DelayedContent>
+          <ActivityIndicator
+            aria-label={t('feed.player.buffering')}
+            size="large"
+            color={colors.textPrimary}
+            style={discStyle}
+          />
+        </DelayedContent>
       )}
-      {!isPaused && status === 'loading' && <BufferingSpinner />}
     </View>
   );
 }
@@ -57,8 +51,12 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     pointerEvents: 'none',
   },
-  interactive: { paddingBottom: 96, pointerEvents: 'box-none' },
-  disc: { padding: 14, borderRadius: RADIUS.pill, opacity: 0.85 },
-  errorCard: { width: 208, alignItems: 'center', gap: 8, padding: 16 },
-  retryButton: { alignSelf: 'stretch', marginTop: 4 },
+  disc: {
+    width: 72,
+    height: 72,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+    opacity: 0.85,
+  },
 });

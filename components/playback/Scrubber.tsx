@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View, type AccessibilityActionEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -25,13 +25,15 @@ const PROGRESS_TIMING = { duration: 120, easing: Easing.linear };
 
 interface ScrubberProps {
   playback: PlaybackStore;
+  /** The controls above the progress bar. They are hidden during a drag, which can start on them. */
+  children: ReactNode;
 }
 
 function getProgressRatio({ positionSec, durationSec }: PlaybackState): number {
   return Math.min(positionSec / durationSec, 1);
 }
 
-export default function Scrubber({ playback }: ScrubberProps) {
+export default function Scrubber({ playback, children }: ScrubberProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { width } = useWindowDimensions();
@@ -60,7 +62,9 @@ export default function Scrubber({ playback }: ScrubberProps) {
   }));
 
   const dragGesture = Gesture.Pan()
+    .withTestId('scrub')
     .enabled(hasPlayer)
+    .hitSlop({ bottom: 0, height: MIN_TOUCH_SIZE })
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .runOnJS(true)
@@ -75,13 +79,8 @@ export default function Scrubber({ playback }: ScrubberProps) {
 
   const timeLabel = `${formatTimecode(elapsedSec)} / ${formatTimecode(durationSec)}`;
   return (
-    <>
-      {isScrubbing && (
-        <AppText variant="title" align="center" style={styles.time}>
-          {timeLabel}
-        </AppText>
-      )}
-      <GestureDetector gesture={dragGesture}>
+    <GestureDetector gesture={dragGesture}>
+      <View collapsable={false} style={styles.container}>
         <View
           accessible
           role="slider"
@@ -98,12 +97,23 @@ export default function Scrubber({ playback }: ScrubberProps) {
             />
           </Animated.View>
         </View>
-      </GestureDetector>
-    </>
+        <View collapsable={false} style={[styles.controls, isScrubbing && styles.hidden]}>
+          {children}
+        </View>
+        {isScrubbing && (
+          <AppText variant="title" align="center" style={styles.time}>
+            {timeLabel}
+          </AppText>
+        )}
+      </View>
+    </GestureDetector>
   );
 }
 
 const styles = StyleSheet.create({
+  container: { position: 'absolute', bottom: 0, width: '100%', pointerEvents: 'box-none' },
+  controls: { pointerEvents: 'box-none' },
+  hidden: { opacity: 0 },
   target: {
     position: 'absolute',
     bottom: 0,

@@ -24,7 +24,12 @@ export default function SubtitleCue({ episode, playback }: SubtitleCueProps) {
 
   return (
     <View style={[styles.cue, { backgroundColor: colors.scrim }]}>
-      <AppText variant="bodyStrong" align="center" numberOfLines={MAX_LINE_COUNT}>
+      <AppText
+        align="center"
+        numberOfLines={MAX_LINE_COUNT}
+        textBreakStrategy="balanced"
+        style={styles.text}
+      >
         {text}
       </AppText>
     </View>
@@ -39,4 +44,5 @@ const styles = StyleSheet.create({
     paddingVertical: 3,
     borderRadius: 6,
   },
+  text: { fontWeight: '500' },
 });

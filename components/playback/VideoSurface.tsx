@@ -20,8 +20,9 @@ interface VideoSurfaceProps {
 }
 
 export default function VideoSurface({ playback, poster, fit, isDimmed }: VideoSurfaceProps) {
-  const player = useStore(playback, (state) => state.player);
+  const player = useStore(playback, (state) => (state.status === 'error' ? null : state.player));
   const hasFirstFrame = useStore(playback, (state) => state.hasFirstFrame);
+  const isVideoVisible = player !== null && hasFirstFrame;
 
   return (
     <View aria-hidden style={[styles.layer, isDimmed && styles.dimmed]}>
@@ -34,6 +35,17 @@ export default function VideoSurface({ playback, poster, fit, isDimmed }: VideoS
           style={[styles.layer, styles.dimmed]}
         />
       )}
+      {poster && !isVideoVisible && (
+        <Image
+          testID="poster"
+          source={poster.url}
+          placeholder={{ blurhash: poster.blurhash }}
+          placeholderContentFit="cover"
+          contentFit={fit}
+          style={styles.layer}
+        />
+      )}
+      {/* A VideoView is transparent until its first frame. */}
       {player && (
         <VideoView
           player={player}
@@ -44,15 +56,6 @@ export default function VideoSurface({ playback, poster, fit, isDimmed }: VideoS
           // A SurfaceView is not clipped to its page, so a cropped video would cover its neighbors.
           surfaceType="textureView"
           onFirstFrameRender={() => playback.setState({ hasFirstFrame: true })}
-          style={styles.layer}
-        />
-      )}
-      {poster && !hasFirstFrame && (
-        <Image
-          source={poster.url}
-          placeholder={{ blurhash: poster.blurhash }}
-          placeholderContentFit="cover"
-          contentFit={fit}
           style={styles.layer}
         />
       )}

@@ -21,11 +21,14 @@ function trackDrag(element: HTMLElement, scroller: PagerScroller, downEvent: Poi
     }
     const horizontalDistancePx = Math.abs(clientX - downEvent.clientX);
     if (Math.max(horizontalDistancePx, Math.abs(distancePx)) < DRAG_THRESHOLD_PX) return;
-    if (horizontalDistancePx > Math.abs(distancePx)) return controller.abort();
+    // A drag that starts on a button would end as its click.
+    window.addEventListener('click', (event) => event.stopPropagation(), options);
+    if (horizontalDistancePx > Math.abs(distancePx)) {
+      window.removeEventListener('pointermove', handleMove, options);
+      return;
+    }
     startPosition = scroller.position;
     scroller.startDrag();
-    // The page moves with the pointer, so a drag that starts on a button would end as its click.
-    window.addEventListener('click', (event) => event.stopPropagation(), options);
   }
 
   function handleRelease(): void {

@@ -41,9 +41,19 @@ export function usePager(loadedItems: FeedEntry[], initialIndex = 0) {
     if (isVisible) setCurrentIndex(nearestIndex);
   }
 
+  function onPageSelected(index: number): void {
+    // During a swipe, iOS can select a page that is less than MIN_VISIBLE_RATIO visible.
+    if (isIdle) setCurrentIndex(index);
+  }
+
+  const endScroll = useCallback(() => {
+    setIsIdle(true);
+    setIsBetweenPages(false);
+  }, []);
+
   function onScrollStateChange(scrollState: PagerScrollState): void {
-    setIsIdle(scrollState === 'idle');
-    if (scrollState === 'idle') setIsBetweenPages(false);
+    if (scrollState === 'idle') endScroll();
+    else setIsIdle(false);
   }
 
   const jumpToPage = useCallback(
@@ -59,12 +69,13 @@ export function usePager(loadedItems: FeedEntry[], initialIndex = 0) {
     remountCount,
     jumpToPage,
     scrollToPage: isMotionReduced ? jumpToPage : animateToPage,
+    endScroll,
     viewProps: {
       ref: handleRef,
       initialIndex: currentIndex,
       onScroll,
       onScrollStateChange,
-      onPageSelected: setCurrentIndex,
+      onPageSelected,
     },
   };
 }

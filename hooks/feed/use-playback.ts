@@ -1,7 +1,8 @@
-import { useEffect, useRef, useState } from 'react';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { attachPlayer, restorePosition, startPlayback, stopPlayback } from '@/services/playback';
-import { queryClient } from '@/services/query-client';
+import { getEpisode } from '@/services/series-api';
 import { useNetworkStore } from '@/store/network-store';
 import { createPlaybackStore } from '@/store/playback-store';
 import { useSettingsStore } from '@/store/settings-store';
@@ -31,28 +32,33 @@ function getResumePosition({ progress, durationSec }: Episode): number {
 
 /** Owns the player of one feed page. */
 export function usePlayback(
-  episode: Episode,
+  initialEpisode: Episode,
   { mode, isCurrent, hasPlayer, canPlay }: PlaybackOptions,
 ) {
-  const [playback] = useState(() =>
-    createPlaybackStore(mode === 'series' ? getResumePosition(episode) : 0, episode.durationSec ?? 0),
-  );
-  const [retryCount, setRetryCount] = useState(0);
-  const player = useStore(playback, (state) => state.player);
-  const shouldPlay = useStore(playback, (state) => canPlay && !state.isPaused && !state.isScrubbing);
+  // Each refetch renews a signed URL, which must replace the player only after it has failed.
+  const [episode, setEpisode] = useState(initialEpisode);
+  const retryMutation = useMutation({
+    mutationFn: () => getEpisode(episode.id),
+    onSuccess: (reloadedEpisode) => setEpisode(reloadedEpisode),
+  });
 
-  // A refetch renews a signed URL, which must not replace a player that is working.
-  const episodeRef = useRef(episode);
-  useEffect(() => {
-    episodeRef.current = episode;
-  }, [episode]);
+  const [playback] = useState(() => {
+    const positionSec = mode === 'series' ? getResumePosition(episode) : 0;
+    return createPlaybackStore(positionSec, episode.durationSec ?? 0);
+  });
+  const player = useStore(playback, (state) => state.player);
+  const hasFailed = useStore(playback, (state) => state.status === 'error');
+  const shouldPlay = useStore(
+    playback,
+    (state) => canPlay && !state.isPaused && !state.isScrubbing,
+  );
 
   // useVideoPlayer creates its player during render, before an unmounting page has released its own.
   useEffect(() => {
     if (!hasPlayer) return;
-    const source = { uri: selectVideoUrl(episodeRef.current), useCaching: mode !== 'preview' };
+    const source = { uri: selectVideoUrl(episode), useCaching: mode !== 'preview' };
     return attachPlayer(playback, source, mode !== 'series');
-  }, [playback, hasPlayer, mode, retryCount]);
+  }, [playback, episode, hasPlayer, mode]);
 
   useEffect(() => {
     if (player) restorePosition(playback);
@@ -68,11 +74,10 @@ export function usePlayback(
     if (!isCurrent) playback.setState({ isPaused: false });
   }, [playback, isCurrent]);
 
-  async function retryPlayback(): Promise<void> {
-    // The cause can be a signed URL that has expired.
-    await queryClient.invalidateQueries({ queryKey: ['episode', episode.id] });
-    setRetryCount((count) => count + 1);
-  }
-
-  return { playback, retryPlayback };
+  return {
+    playback,
+    hasFailed,
+    isRetrying: retryMutation.isPending,
+    retryPlayback: () => retryMutation.mutate(),
+  };
 }

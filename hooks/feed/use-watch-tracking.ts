@@ -15,14 +15,15 @@ export function useWatchTracking(
   playback: PlaybackStore,
   { episodeId, isCurrent, isEnabled }: WatchTrackingOptions,
 ): void {
-  const [tracker] = useState(() => new WatchTracker(episodeId));
+  const [tracker] = useState(() => new WatchTracker(episodeId, playback.getState().durationSec));
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
 
   useEffect(() => {
     if (!isEnabled) return;
     return playback.subscribe(({ positionSec, seekCount }, previous) => {
-      if (seekCount === previous.seekCount) tracker.recordPlayback(previous.positionSec, positionSec);
+      if (seekCount === previous.seekCount)
+        tracker.recordPlayback(previous.positionSec, positionSec);
       else tracker.recordSeek(positionSec);
     });
   }, [playback, tracker, isEnabled]);

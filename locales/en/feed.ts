@@ -8,7 +8,7 @@ export default {
   episodeShort: 'Ep {{number}}',
   episodePosition: 'Ep {{number}} of {{episodeCount}}',
   nextEpisode: 'Next: Ep {{number}}',
-  startEpisode: 'From Ep {{number}}',
+  startEpisode: 'Start at Ep {{number}}',
   followSeries: 'Follow series',
   openProfile: 'Profile of {{name}}',
   subtitles: { title: 'Subtitles', off: 'Off' },

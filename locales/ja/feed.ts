@@ -11,7 +11,7 @@ export default {
   episodeShort: '第{{number}}話',
   episodePosition: '{{number}} / {{episodeCount}}話',
   nextEpisode: '次は第{{number}}話',
-  startEpisode: '{{number}}話から',
+  startEpisode: '第{{number}}話から見る',
   followSeries: 'シリーズをフォロー',
   openProfile: '{{name}}のプロフィール',
   subtitles: { title: '字幕', off: 'オフ' },
@@ -29,10 +29,14 @@ export default {
     emptyMessage: 'フォローしたクリエイター、プロダクション、シリーズの最新話がここに届きます。',
     search: 'クリエイターを探す',
     signedOutTitle: '最新話を見逃さない',
-    signedOutMessage: 'ログインしてクリエイターやシリーズをフォローすると、最新話がここに届きます。',
+    signedOutMessage:
+      'ログインしてクリエイターやシリーズをフォローすると、最新話がここに届きます。',
   },
   empty: { title: '新しいエピソードはありません' },
-  end: { title: 'すべてチェックしました', message: '新しいエピソードが公開されると、ここに表示されます。' },
+  end: {
+    title: 'すべてチェックしました',
+    message: '新しいエピソードが公開されると、ここに表示されます。',
+  },
   seriesEnd: {
     title: '最新話まで見ました',
     message: 'フォローすると、次の話の公開をお知らせします。',
