@@ -4,14 +4,20 @@ import { View } from 'react-native';
 /** `players` are the unreleased ones, and `maxPlayerCount` is the most that existed at once. */
 export const fakeVideo = { players: [], maxPlayerCount: 0 };
 
+beforeEach(() => {
+  fakeVideo.maxPlayerCount = 0;
+});
+
+/** Loads until a test calls `setStatus`. */
 class FakeVideoPlayer {
   emitter = new EventEmitter();
   playing = false;
   currentTime = 0;
-  duration = 60;
+  keepScreenOnWhilePlaying = true;
 
   constructor(source) {
     this.uri = source.uri;
+    this.useCaching = source.useCaching;
   }
 
   addListener(eventName, listener) {
@@ -20,21 +26,35 @@ class FakeVideoPlayer {
   }
 
   play() {
-    this.assertNotReleased();
-    this.playing = true;
+    this.setPlaying(true);
   }
 
   pause() {
-    this.assertNotReleased();
-    this.playing = false;
+    this.setPlaying(false);
   }
 
   release() {
     fakeVideo.players = fakeVideo.players.filter((player) => player !== this);
   }
 
-  assertNotReleased() {
+  setPlaying(isPlaying) {
     if (!fakeVideo.players.includes(this)) throw new Error(`The player of ${this.uri} is released`);
+    this.playing = isPlaying;
+    this.emitter.emit('playingChange', { isPlaying });
+  }
+
+  setStatus(status) {
+    this.emitter.emit('statusChange', { status });
+  }
+
+  reportTime(currentTime) {
+    this.currentTime = currentTime;
+    if (this.timeUpdateEventInterval > 0) this.emitter.emit('timeUpdate', { currentTime });
+  }
+
+  reportEnd() {
+    this.emitter.emit('playToEnd');
+    if (this.loop) this.reportTime(0);
   }
 }
 

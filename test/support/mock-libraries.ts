@@ -12,6 +12,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('react-native-pager-view', () => jest.requireActual('./fake-pager-view'));
 jest.mock('expo-video', () => jest.requireActual('./fake-expo-video'));
 
 // expo-linking reads the URL scheme from the configuration that a build embeds.
