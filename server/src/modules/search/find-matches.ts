@@ -9,6 +9,11 @@ const TRIGRAM_PATTERN = /[\p{L}\p{N}]{3}/u;
 const MIN_TYPO_QUERY_LENGTH = 4;
 /** "nigth" scores 0.5 against "night", and "nice" scores 0.4. */
 const MIN_WORD_SIMILARITY = 0.45;
+/**
+ * Planned for one page, a query scans the table in id order when PostgreSQL estimates that 0.5% of
+ * the rows match, and reads all of them if none does. Planned for more rows, only a common text does.
+ */
+const PLANNED_MATCH_COUNT = 300;
 
 const positionSchema = z.strictObject({ rank: z.int32(), id: idSchema });
 
@@ -58,9 +63,11 @@ export async function findMatches(
     const isAfterCursor =
       position && (rank === position.rank ? gt(id, position.id) : sql`${rank > position.rank}`);
     return sql`(
-      select ${rank}::int as rank, ${id} as id, follower_count as "followerCount", search_text as "searchText"
-      from ${table} where ${and(isMatch, isListed, isAfterCursor)}
-      order by ${id} limit ${PAGE_SIZE + 1})`;
+      with matches as materialized (
+        select ${rank}::int as rank, ${id} as id, follower_count as "followerCount", search_text as "searchText"
+        from ${table} where ${and(isMatch, isListed, isAfterCursor)}
+        order by ${id} limit ${PLANNED_MATCH_COUNT})
+      select * from matches limit ${PAGE_SIZE + 1})`;
   });
   const { rows } = await db.execute<Match>(
     sql`${sql.join(rankQueries, sql` union all `)} order by rank, id limit ${PAGE_SIZE + 1}`,
