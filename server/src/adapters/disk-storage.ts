@@ -7,6 +7,11 @@ function hasErrorCode(error: unknown, ...codes: unknown[]): boolean {
   return error instanceof Error && 'code' in error && codes.includes(error.code);
 }
 
+async function flushFile(filePath: string): Promise<void> {
+  const file = await open(filePath, 'r+');
+  await file.sync().finally(() => file.close());
+}
+
 async function writeAtomically(
   filePath: string,
   writeContent: (temporaryPath: string) => Promise<void>,
@@ -15,6 +20,8 @@ async function writeAtomically(
   try {
     await mkdir(path.dirname(filePath), { recursive: true });
     await writeContent(temporaryPath);
+    // Without this, a power failure could truncate a file that the database already refers to.
+    await flushFile(temporaryPath);
     await rename(temporaryPath, filePath);
   } catch (error) {
     await rm(temporaryPath, { force: true });
