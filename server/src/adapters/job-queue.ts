@@ -6,6 +6,7 @@ import type { Dependencies } from '../dependencies.ts';
 import type { Job } from './job.ts';
 
 const POLLING_INTERVAL_SEC = 0.5;
+const INTERACTIVE_POLLING_INTERVAL_MS = 100;
 const MAINTENANCE_INTERVAL_SEC = 15;
 const SHUTDOWN_TIMEOUT_MS = 30_000;
 const DEFAULT_QUEUE_OPTIONS = {
@@ -71,6 +72,10 @@ export function createJobQueue(db: Database, logger: Logger): JobQueue {
       // Without this, a backlog drains at one job per polling interval.
       boss.notifyWorker(workerId);
     });
+    if (job.isInteractive) {
+      // pg-boss accepts no polling interval below 0.5 s.
+      setInterval(() => boss.notifyWorker(workerId), INTERACTIVE_POLLING_INTERVAL_MS).unref();
+    }
   }
 
   return {

@@ -8,6 +8,8 @@ interface JobOptions<Payload> {
   queueOptions?: Omit<PgBoss.Queue, 'name'>;
   /** A cron expression in UTC. A scheduled run has the payload `{}`. */
   schedule?: string;
+  /** Whether a user waits for the job, so that workers poll its queue more often. */
+  isInteractive?: boolean;
 }
 
 export interface Job<Payload extends object = object> extends JobOptions<Payload> {

@@ -68,6 +68,7 @@ export const processUploadJob = defineJob(
     name: 'process-upload',
     payloadSchema: z.object({ uploadId: z.uuid() }),
     queueOptions: CONVERSION_QUEUE_OPTIONS,
+    isInteractive: true,
   },
   (dependencies, { uploadId }) => processUpload(dependencies, uploadId),
 );

@@ -21,7 +21,7 @@ export const PRIMARY_RENDITION: Rendition = {
 
 export const DATA_SAVER_RENDITION: Rendition = {
   maxDimensions: { width: 720, height: 1280 },
-  preset: 'medium',
+  preset: 'slow',
   crf: 25,
   maxVideoBitrate: 2_000_000,
   audioBitrate: 96_000,
