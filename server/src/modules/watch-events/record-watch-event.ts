@@ -5,7 +5,7 @@ import { executePrepared } from '../../db/queries.ts';
 import { episodes, series, watchEvents, watchHistory } from '../../db/schema/index.ts';
 import { createNotFoundError } from '../../http/errors.ts';
 import { createTagWeightUpdate, TAG_WEIGHT_DELTAS } from '../recommendations/tag-weights.ts';
-import { classifyWatch } from './classify-watch.ts';
+import { classifyVisit } from './classify-watch.ts';
 import type { WatchEvent } from './schemas.ts';
 
 /** The locks prevent only the deletion of the user and the episode. */
@@ -18,6 +18,9 @@ async function lockPublicEpisode(transaction: Transaction, userId: string, episo
       wasCompleted: sql<boolean>`exists (
         select from watch_events
         where user_id = ${userId} and episode_id = ${episodeId} and completed)`,
+      resumePositionSec: sql<number>`coalesce((
+        select position_sec from watch_history
+        where user_id = ${userId} and episode_id = ${episodeId} and not is_completed), 0)`,
     })
     .from(episodes)
     .innerJoin(series, eq(series.id, episodes.seriesId))
@@ -57,7 +60,7 @@ export function recordWatchEvent(db: Database, userId: string, event: WatchEvent
 
   return db.transaction(async (transaction) => {
     const episode = await lockPublicEpisode(transaction, userId, episodeId);
-    const outcome = classifyWatch(watchedSec, episode.durationSec);
+    const outcome = classifyVisit({ ...episode, watchedSec, positionSec });
     if (outcome === 'skipped' && episode.wasCompleted) return;
 
     const { rowCount } = await transaction

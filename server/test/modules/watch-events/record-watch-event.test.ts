@@ -82,6 +82,25 @@ describe('progress', () => {
     expect(await getProgress()).toBeNull();
   });
 
+  it('is completed by a second visit that plays the rest', async () => {
+    await postWatchEvent(viewer, episode, 30);
+
+    await postWatchEvent(viewer, episode, 30, { positionSec: 60 });
+
+    expect((await getProgress()).isCompleted).toBe(true);
+  });
+
+  it.each([
+    ['repeats the first half', 30, 30],
+    ['seeks to the end', 5, 60],
+  ])('is not completed by a second visit that %s', async (_name, watchedSec, positionSec) => {
+    await postWatchEvent(viewer, episode, 30);
+
+    await postWatchEvent(viewer, episode, watchedSec, { positionSec });
+
+    expect((await getProgress()).isCompleted).toBe(false);
+  });
+
   it('stays completed after a partial rewatch', async () => {
     await postWatchEvent(viewer, episode, 60);
 
