@@ -24,10 +24,11 @@ export function useEpisodeSubmission(episodeId: string, form: EpisodeForm) {
     onError: form.showError,
   });
 
-  // In an effect, so that the discard prompt has already seen that the changes are saved.
+  // Leaving before the form has received the saved episode would open the discard prompt.
+  const isFinished = publishing.isSuccess && !form.hasChanges;
   useEffect(() => {
-    if (publishing.isSuccess) navigateBack();
-  }, [publishing.isSuccess]);
+    if (isFinished) navigateBack();
+  }, [isFinished]);
 
   return {
     saveEpisode: () => form.runIfValid(saving.mutate),
