@@ -1,5 +1,6 @@
 import { waitFor } from '@testing-library/react-native';
-import { cancelUpload, startUploadService } from '@/services/upload-service';
+import { cancelUpload, enqueueUpload, startUploadService } from '@/services/upload-service';
+import { createErrorResponse, fakeApi } from '@/test/support/fake-api';
 import { serveEpisode } from '@/test/support/fake-episode-server';
 import { fakeNativeModules } from '@/test/support/fake-native-modules';
 import {
@@ -61,6 +62,16 @@ it.each([
   ['a low bitrate', { sizeBytes: 11 * MEGABYTE, durationSec: 60 }],
 ])('skips compression for %s', async (_name, videoValues) => {
   await uploadVideo(videoValues);
+
+  expect(compressVideo).not.toHaveBeenCalled();
+});
+
+it('skips compression for a video that is too long to be accepted', async () => {
+  fakeApi.respondTo('startUpload', createErrorResponse(422, 'video_rejected'));
+  const asset = { uri: writeTemporaryFile({ length: 900 * MEGABYTE }), duration: 400_000 };
+
+  await enqueueUpload(fakeNativeModules, server.episode.id, asset);
+  await waitUntilUploadEnds();
 
   expect(compressVideo).not.toHaveBeenCalled();
 });
