@@ -4,10 +4,6 @@ import { View } from 'react-native';
 /** `players` are the unreleased ones, and `maxPlayerCount` is the most that existed at once. */
 export const fakeVideo = { players: [], maxPlayerCount: 0 };
 
-beforeEach(() => {
-  fakeVideo.maxPlayerCount = 0;
-});
-
 /** Loads until a test calls `setStatus`. */
 class FakeVideoPlayer {
   emitter = new EventEmitter();

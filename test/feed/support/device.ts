@@ -1,4 +1,4 @@
-import { focusManager, onlineManager } from '@tanstack/react-query';
+import { focusManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { queryClient } from '@/services/query-client';
@@ -7,7 +7,6 @@ import { renderApp } from '@/test/support/render-app';
 
 beforeEach(() => {
   focusManager.setFocused(true);
-  onlineManager.setOnline(true);
 });
 
 export async function setAppState(status) {

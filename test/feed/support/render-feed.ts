@@ -4,6 +4,10 @@ import { fakeApi } from '@/test/support/fake-api';
 import { fakeVideo } from '@/test/support/fake-expo-video';
 import { renderApp } from '@/test/support/render-app';
 
+beforeEach(() => {
+  fakeVideo.maxPlayerCount = 0;
+});
+
 /** Episodes of different series, titled "Series 0", "Series 1" and so on. */
 export function createFeedItems(itemCount) {
   return Array.from({ length: itemCount }, (_, index) =>
