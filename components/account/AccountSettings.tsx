@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import CommandRow from '@/components/ui/CommandRow';
 import MenuRow from '@/components/ui/MenuRow';
 import Section from '@/components/ui/Section';
 import { useRunningUploadCount } from '@/hooks/uploads/use-running-upload-count';
@@ -9,7 +10,6 @@ import { signOut } from '@/services/auth-api';
 import { showToast } from '@/services/toast';
 import { requestConfirmation } from '@/store/confirmation-store';
 import type { User } from '@/types/api';
-import CommandRow from './CommandRow';
 
 interface AccountSettingsProps {
   user: User;

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import CommandRow from '@/components/account/CommandRow';
+import CommandRow from '@/components/ui/CommandRow';
 import { useSeries } from '@/hooks/use-catalog-queries';
 import type { Episode } from '@/types/api';
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import Notice from '@/components/ui/Notice';
 import type { Episode } from '@/types/api';
-import Notice from './Notice';
 
 const APPEARANCE_BY_STATE = {
   hidden: { icon: 'eye-off-outline', color: 'warning' },

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import CommandRow from '@/components/account/CommandRow';
+import CommandRow from '@/components/ui/CommandRow';
 import type { EpisodeForm } from '@/hooks/episode-editor/use-episode-form';
 import type { Episode } from '@/types/api';
 import ReleaseScheduler from './ReleaseScheduler';

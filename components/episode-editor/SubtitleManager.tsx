@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '@/components/ui/AppText';
 import Button from '@/components/ui/Button';
 import FormLayout from '@/components/ui/FormLayout';
+import Notice from '@/components/ui/Notice';
+import SelectField from '@/components/ui/SelectField';
 import { SUBTITLE_LIMITS } from '@/constants/media-limits';
 import { SUBTITLE_ENCODINGS } from '@/constants/subtitle-encodings';
 import { getLanguageName, SUBTITLE_LANGUAGE_NAMES } from '@/constants/subtitle-languages';
 import { useSubtitleForm } from '@/hooks/episode-editor/use-subtitle-form';
 import type { Episode } from '@/types/api';
-import Notice from './Notice';
-import SelectField from './SelectField';
 import SubtitleTrackRow from './SubtitleTrackRow';
 
 interface SubtitleManagerProps {

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import CommandRow from '@/components/account/CommandRow';
+import CommandRow from '@/components/ui/CommandRow';
 import MenuRow from '@/components/ui/MenuRow';
 import { getLanguageName } from '@/constants/subtitle-languages';
 import type { Episode } from '@/types/api';

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import CommandRow from '@/components/account/CommandRow';
+import CommandRow from '@/components/ui/CommandRow';
 import MenuRow from '@/components/ui/MenuRow';
 import Section from '@/components/ui/Section';
 import { useMembershipChange } from '@/hooks/productions/use-membership-change';

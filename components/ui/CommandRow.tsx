@@ -1,7 +1,7 @@
 import { ActivityIndicator } from 'react-native';
-import Icon from '@/components/ui/Icon';
-import MenuRow, { type MenuRowProps } from '@/components/ui/MenuRow';
 import { useTheme } from '@/hooks/use-theme';
+import Icon from './Icon';
+import MenuRow, { type MenuRowProps } from './MenuRow';
 
 interface CommandRowProps extends Pick<
   MenuRowProps,

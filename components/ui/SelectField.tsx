@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import BottomSheet from '@/components/ui/BottomSheet';
-import Field from '@/components/ui/Field';
-import Icon from '@/components/ui/Icon';
-import MenuRow from '@/components/ui/MenuRow';
-import RadioRow from '@/components/ui/RadioRow';
-import SheetContent from '@/components/ui/SheetContent';
+import BottomSheet from './BottomSheet';
+import Field from './Field';
+import Icon from './Icon';
+import MenuRow from './MenuRow';
+import RadioRow from './RadioRow';
+import SheetContent from './SheetContent';
 
 interface SelectFieldProps<Value extends string> {
   label: string;
