@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useIsForeground } from '@/hooks/feed/use-is-foreground';
 import type { Pager } from '@/hooks/feed/use-pager';
@@ -40,6 +40,10 @@ export default function EpisodePager({
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
 
+  // After a swipe, the preloaded page starts playing before its new neighbor is rendered.
+  const deferredIndex = useDeferredValue(currentIndex);
+  const centerIndex = Math.abs(currentIndex - deferredIndex) <= 1 ? deferredIndex : currentIndex;
+
   const currentItem = items[currentIndex];
   const canPlay = isFocused && isForeground && !isBetweenPages && !openSheetName;
   const pageCount = items.length + (lastPage ? 1 : 0);
@@ -78,7 +82,7 @@ export default function EpisodePager({
       <VerticalPager key={remountCount} {...viewProps}>
         {Array.from({ length: pageCount }, (_, index) => (
           <View key={index} aria-hidden={index !== currentIndex} style={styles.container}>
-            {Math.abs(index - currentIndex) <= 1 && renderPage(index)}
+            {Math.abs(index - centerIndex) <= 1 && renderPage(index)}
           </View>
         ))}
       </VerticalPager>
