@@ -30,7 +30,10 @@ export function attachPlayer(playback: PlaybackStore, source: VideoSource, isLoo
       // Until the source has loaded, iOS reports 0 instead of the requested position.
       if (isStarted && status === 'readyToPlay') playback.setState({ positionSec: currentTime });
     }),
-    player.addListener('playToEnd', () => playback.setState({ hasEnded: !isLooping })),
+    player.addListener('playToEnd', () => {
+      if (isLooping) playback.setState(({ loopCount }) => ({ loopCount: loopCount + 1 }));
+      else playback.setState({ hasEnded: true });
+    }),
   ];
   playback.setState({ player, status: 'loading' });
 

@@ -15,6 +15,7 @@ export class WatchTracker {
   /** A set, so that a loop or a replayed scene counts once. */
   private readonly playedSegments = new Set<number>();
   private positionSec = 0;
+  private hasLooped = false;
   private hasSubmittedEvent = false;
 
   constructor(
@@ -35,6 +36,10 @@ export class WatchTracker {
     this.positionSec = positionSec;
   }
 
+  recordLoop(): void {
+    this.hasLooped = true;
+  }
+
   /** The system can terminate a backgrounded app, so the visit so far is saved. */
   suspendVisit(): void {
     const event = this.createEvent();
@@ -51,6 +56,7 @@ export class WatchTracker {
       this.eventId = randomUUID();
     }
     this.playedSegments.clear();
+    this.hasLooped = false;
   }
 
   /** The shortest episodes are complete before MIN_VIEW_SEC. */
@@ -64,7 +70,8 @@ export class WatchTracker {
       id: this.eventId,
       episodeId: this.episodeId,
       watchedSec: this.playedSegments.size / SEGMENTS_PER_SEC,
-      positionSec: this.positionSec,
+      // The viewer has reached the end, so a repeat is not something to resume.
+      positionSec: this.hasLooped ? this.durationSec : this.positionSec,
       at: new Date().toISOString(),
     };
   }

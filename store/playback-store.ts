@@ -10,6 +10,7 @@ export interface PlaybackState {
   durationSec: number;
   /** Distinguishes a seek from playback when `positionSec` changes. */
   seekCount: number;
+  loopCount: number;
   /** The app has told the player to play. */
   isStarted: boolean;
   /** The player reports that it plays. */
@@ -31,6 +32,7 @@ export function createPlaybackStore(positionSec: number, durationSec: number): P
     positionSec,
     durationSec,
     seekCount: 0,
+    loopCount: 0,
     isStarted: false,
     isPlaying: false,
     isPaused: false,

@@ -21,7 +21,8 @@ export function useWatchTracking(
 
   useEffect(() => {
     if (!isEnabled) return;
-    return playback.subscribe(({ positionSec, seekCount }, previous) => {
+    return playback.subscribe(({ positionSec, seekCount, loopCount }, previous) => {
+      if (loopCount > previous.loopCount) tracker.recordLoop();
       if (seekCount === previous.seekCount)
         tracker.recordPlayback(previous.positionSec, positionSec);
       else tracker.recordSeek(positionSec);

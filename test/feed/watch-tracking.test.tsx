@@ -57,6 +57,16 @@ it('does not count the time repeated by a loop', async () => {
   expect(getQueuedEvents()).toMatchObject([{ watchedSec: 60 }]);
 });
 
+it('reports the end as the position after a loop', async () => {
+  await watchEpisode(1);
+  playToEnd(item);
+  playVideo(item, 10);
+
+  swipeToPage(1);
+
+  expect(getQueuedEvents()).toMatchObject([{ positionSec: 60 }]);
+});
+
 it('records a swipe away in under 3 s, which is a skip', async () => {
   await watchEpisode(1);
 
