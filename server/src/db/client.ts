@@ -3,6 +3,12 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+const SESSION_OPTIONS = [
+  // JIT compilation takes longer than any query of this server runs.
+  '-c jit=off',
+  // For misspelled searches: "nigth" scores 0.5 against "night", and "nice" scores 0.4.
+  '-c pg_trgm.word_similarity_threshold=0.45',
+];
 export const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 
 type DrizzleTransaction = Parameters<Parameters<NodePgDatabase['transaction']>[0]>[0];
@@ -22,8 +28,7 @@ function createPool(databaseUrl: string, logger: Logger): pg.Pool {
     // Detects a server that disappeared without closing its connections.
     keepAlive: true,
     keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
-    // JIT compilation takes longer than any query of this server runs.
-    options: '-c jit=off',
+    options: SESSION_OPTIONS.join(' '),
   });
   // A dropped connection emits `error` on its client, and on the pool when idle. Either would
   // terminate the process without a listener.

@@ -87,6 +87,7 @@ function createBodyReader({ body, maxBinaryBodyBytes }: RouteContract) {
 /** The contract drives authorization, validation, the handler's types and openapi.json. */
 export function addRoute<const Contract extends RouteContract>(router: Router, contract: Contract) {
   const readBody = createBodyReader(contract);
+  const responseSchema = contract.response && z.compile(contract.response);
 
   function setHandler(handler: RouteHandler<Contract>): void {
     const handleRequest: Route['handleRequest'] = async (dependencies, request, response) => {
@@ -107,8 +108,8 @@ export function addRoute<const Contract extends RouteContract>(router: Router, c
       const result = await handler(context as RouteContext<Contract>);
 
       // Parsing drops every field that the contract does not declare.
-      if (contract.response)
-        response.status(contract.status ?? 200).json(contract.response.parse(result));
+      if (responseSchema)
+        response.status(contract.status ?? 200).json(responseSchema.parse(result));
       else if (!contract.responseContentType) response.status(204).end();
     };
     router.routes.push({ contract, handleRequest });

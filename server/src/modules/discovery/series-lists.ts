@@ -1,6 +1,7 @@
 import { and, arrayContains, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Database } from '../../db/client.ts';
+import { executePrepared } from '../../db/queries.ts';
 import { series } from '../../db/schema/index.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { idSchema } from '../../http/field-schemas.ts';
@@ -33,15 +34,19 @@ export async function findTrendingSeries(
   const isAfterCursor = position && sql`(score, series_id) < (${position[0]}, ${position[1]})`;
   // For a join instead of a subquery, PostgreSQL scans the whole series table.
   const isListed = sql`(select ${isSeriesListed(viewerId)} from series where id = series_id)`;
-  const { rows } = await db.execute<SeriesRow & { score: number }>(sql`
+  // With a parameter as the limit, PostgreSQL would plan each call again.
+  const query = sql`
     with top_episodes as (
-      select series_id, recent_like_count from episodes where is_public and recent_like_count > 0
-      order by recent_like_count desc, published_at desc, id desc limit ${TRENDING_EPISODE_COUNT}),
+      select series_id, recent_like_count from episodes
+      where is_public and recent_like_count > 0
+      order by recent_like_count desc, published_at desc, id desc
+      limit ${sql.raw(String(TRENDING_EPISODE_COUNT))}),
     scores as (
       select series_id, sum(recent_like_count)::int as score from top_episodes group by series_id)
     select series_id as id, score, (select tags from series where id = series_id)
     from scores where ${and(isListed, isAfterCursor)}
-    order by score desc, series_id desc limit ${PAGE_SIZE + 1}`);
+    order by score desc, series_id desc limit ${PAGE_SIZE + 1}`;
+  const { rows } = await executePrepared<SeriesRow & { score: number }>(db, query);
   return createPage(rows, PAGE_SIZE, (row) => [row.score, row.id]);
 }
 

@@ -47,7 +47,9 @@ export async function getFollowingPage(
 ): Promise<Page<FeedItem>> {
   const { db } = dependencies;
   const keyset = createKeyset(cursor);
-  const query = cursor ? buildPageQuery(db, keyset) : getFirstPageQuery(db);
+  const query = cursor
+    ? buildPageQuery(db, keyset).prepare('find_older_followed_episodes')
+    : getFirstPageQuery(db);
   const { items, nextCursor } = keyset.createPage(await query.execute({ viewerId }));
   const ids = items.map(({ id }) => id);
   return { items: await loadFeedItems(dependencies, viewerId, ids), nextCursor };

@@ -13,7 +13,8 @@ const WEIGHT_SCALE = 100;
 export function createScoreParameters(tagWeights: TagWeights, now: Date) {
   const entries = Object.entries(tagWeights).map(([tag, weight]) => [
     tag,
-    Math.round(weight * WEIGHT_SCALE),
+    // PostgreSQL converts a JSON string to an integer faster than a JSON number.
+    String(Math.round(weight * WEIGHT_SCALE)),
   ]);
   return {
     scaledWeights: JSON.stringify(Object.fromEntries(entries)),
@@ -26,7 +27,7 @@ export const viewerSubquery = sql`(select ${sql.placeholder('scaledWeights')}::j
 // One term for each array position avoids a subquery over unnest(tags) for each series.
 const tagWeightTerms = Array.from(
   { length: LIMITS.tagCount.max },
-  (_, index) => sql`coalesce((viewer.weights -> ${series.tags}[${index + 1}])::int, 0)`,
+  (_, index) => sql`coalesce((viewer.weights ->> ${series.tags}[${index + 1}])::int, 0)`,
 );
 
 /** The scaled sum, for a query that joins `series` and viewerSubquery. */

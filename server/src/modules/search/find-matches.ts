@@ -7,8 +7,6 @@ import type { SearchSource } from './search-sources.ts';
 
 const TRIGRAM_PATTERN = /[\p{L}\p{N}]{3}/u;
 const MIN_TYPO_QUERY_LENGTH = 4;
-/** "nigth" scores 0.5 against "night", and "nice" scores 0.4. */
-const MIN_WORD_SIMILARITY = 0.45;
 /**
  * Planned for one page, a query scans the table in id order when PostgreSQL estimates that 0.5% of
  * the rows match, and reads all of them if none does. Planned for more rows, only a common text does.
@@ -87,15 +85,10 @@ export async function findTypoMatches(
   // Trigrams omit punctuation, so these two would act like wildcards.
   if (/[%_]/.test(text)) return [];
 
-  return db.transaction(async (transaction) => {
-    await transaction.execute(
-      sql`select set_config('pg_trgm.word_similarity_threshold', ${MIN_WORD_SIMILARITY}, true)`,
-    );
-    return transaction
-      .select({ id })
-      .from(table)
-      .where(and(sql`${text} <% ${table.searchText}`, isListed))
-      .orderBy(desc(sql`similarity(${text}, ${table.searchText})`), id)
-      .limit(PAGE_SIZE);
-  });
+  return db
+    .select({ id })
+    .from(table)
+    .where(and(sql`${text} <% ${table.searchText}`, isListed))
+    .orderBy(desc(sql`similarity(${text}, ${table.searchText})`), id)
+    .limit(PAGE_SIZE);
 }
