@@ -1,5 +1,6 @@
 import { createCreator, createViewer, launchAs } from './support/accounts';
 import { createSeries, publishEpisode } from './support/catalog';
+import { dragPointer } from './support/feed';
 import { expect, test } from './support/fixtures';
 
 let series;
@@ -26,11 +27,10 @@ test('a left swipe removes a favorite', async ({ page }) => {
   await viewer.api.post('/favorites', { targetType: 'series', targetId: series.id });
   await launchAs(page, viewer, '/library');
   const row = page.getByRole('button', { name: /^Night Train/ });
+  await row.hover();
+  const y = (await row.boundingBox()).y + 40;
 
-  await row.hover({ position: { x: 280, y: 40 } });
-  await page.mouse.down();
-  await page.mouse.move(20, (await row.boundingBox()).y + 40, { steps: 10 });
-  await page.mouse.up();
+  await dragPointer(page, { x: 290, y }, { x: 20, y });
 
   await expect(page.getByText('No favorites yet')).toBeVisible();
 });

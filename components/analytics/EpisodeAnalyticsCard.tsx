@@ -4,6 +4,7 @@ import AppText from '@/components/ui/AppText';
 import Card from '@/components/ui/Card';
 import StatisticsRow from '@/components/ui/StatisticsRow';
 import { SCREEN_MARGIN } from '@/constants/theme';
+import { formatShortEpisodeTitle } from '@/services/episode-title';
 import { formatCount, formatPercent } from '@/services/format';
 import type { EpisodeAnalytics } from '@/types/api';
 
@@ -17,7 +18,7 @@ export default function EpisodeAnalyticsCard({ episode }: EpisodeAnalyticsCardPr
   return (
     <Card style={styles.card}>
       <AppText variant="secondaryStrong" color="accentText" numberOfLines={2}>
-        {episode.number} · {episode.title}
+        {formatShortEpisodeTitle(episode)}
       </AppText>
       <StatisticsRow
         align="start"

@@ -5,6 +5,7 @@ import Badge from '@/components/ui/Badge';
 import Icon from '@/components/ui/Icon';
 import ListRow from '@/components/ui/ListRow';
 import { useLike } from '@/hooks/use-reaction';
+import { formatShortEpisodeTitle } from '@/services/episode-title';
 import { formatTimecode } from '@/services/format';
 import type { Episode } from '@/types/api';
 import EpisodeThumbnail from './EpisodeThumbnail';
@@ -45,7 +46,7 @@ export default function EpisodeRow({ episode, isPlaying = false, onPress }: Epis
   return (
     <ListRow
       leading={<EpisodeThumbnail episode={episode} />}
-      title={`${episode.number} · ${episode.title}`}
+      title={formatShortEpisodeTitle(episode)}
       titleColor={isPlaying ? 'accentText' : 'textPrimary'}
       description={isPlaying ? t('common.episodeRow.nowPlaying') : statistics}
       accessory={renderStatus()}

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '@/components/ui/AppText';
 import Icon from '@/components/ui/Icon';
 import Touchable from '@/components/ui/Touchable';
+import { formatEpisodeTitle } from '@/services/episode-title';
 import { openSeries } from '@/services/navigation';
 import type { FeedItem } from '@/types/api';
 
@@ -10,10 +10,8 @@ interface EpisodeCaptionProps {
   item: FeedItem;
 }
 
-export default function EpisodeCaption({ item: { series, number, title } }: EpisodeCaptionProps) {
-  const { t } = useTranslation();
-  const numberLabel = t('common.episodeNumber', { number });
-  const hasDefaultTitle = title === numberLabel || title === `Episode ${number}`;
+export default function EpisodeCaption({ item }: EpisodeCaptionProps) {
+  const { series } = item;
 
   return (
     <Touchable role="link" onPress={() => openSeries(series.id)} style={styles.caption}>
@@ -27,7 +25,7 @@ export default function EpisodeCaption({ item: { series, number, title } }: Epis
         <Icon name="chevron-right" size={22} />
       </View>
       <AppText variant="secondary" numberOfLines={2}>
-        {hasDefaultTitle ? numberLabel : `${numberLabel} · ${title}`}
+        {formatEpisodeTitle(item)}
       </AppText>
     </Touchable>
   );

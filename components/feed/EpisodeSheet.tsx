@@ -1,8 +1,8 @@
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import BottomSheet from '@/components/ui/BottomSheet';
 import Chip from '@/components/ui/Chip';
 import { useFollow } from '@/hooks/use-reaction';
+import { useSheetCallback } from '@/hooks/use-sheet-callback';
 import { formatDuration } from '@/services/format';
 import type { FeedItem } from '@/types/api';
 import EpisodeSheetList from './EpisodeSheetList';
@@ -20,16 +20,11 @@ export default function EpisodeSheet({ item, isOpen, onClose, onOpenEpisode }: E
   const { t } = useTranslation();
   const { series } = item;
   const follow = useFollow('series', series);
-  const selectedIdRef = useRef<string>(null);
+  const { closeSheet, handleHidden } = useSheetCallback(onClose);
 
   function selectEpisode(episodeId: string) {
-    if (episodeId !== item.id) selectedIdRef.current = episodeId;
-    onClose();
-  }
-
-  function openSelectedEpisode() {
-    if (selectedIdRef.current) onOpenEpisode(selectedIdRef.current);
-    selectedIdRef.current = null;
+    if (episodeId === item.id) onClose();
+    else closeSheet(() => onOpenEpisode(episodeId));
   }
 
   return (
@@ -49,7 +44,7 @@ export default function EpisodeSheet({ item, isOpen, onClose, onOpenEpisode }: E
       heightRatio={HEIGHT_RATIO}
       isOpen={isOpen}
       onClose={onClose}
-      onHidden={openSelectedEpisode}
+      onHidden={handleHidden}
     >
       <EpisodeSheetList currentEpisode={item} onSelectEpisode={selectEpisode} />
     </BottomSheet>

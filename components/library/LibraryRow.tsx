@@ -5,6 +5,7 @@ import ProfileRow from '@/components/catalog/ProfileRow';
 import AvatarThumbnail from '@/components/ui/AvatarThumbnail';
 import ListRow from '@/components/ui/ListRow';
 import Thumbnail from '@/components/ui/Thumbnail';
+import { formatEpisodeTitle } from '@/services/episode-title';
 import { formatRelativeTime } from '@/services/format';
 import { openEpisode, openSeries } from '@/services/navigation';
 import type { LibraryItem } from '@/types/api';
@@ -38,18 +39,16 @@ export default function LibraryRow({ item, action }: LibraryRowProps) {
         />
       );
     }
-    case 'episode': {
-      const { series, number, title } = item.episode;
+    case 'episode':
       return (
         <ListRow
           leading={<EpisodeThumbnail episode={item.episode} />}
-          title={series.title}
-          description={`${t('common.episodeNumber', { number })} · ${title}`}
+          title={item.episode.series.title}
+          description={formatEpisodeTitle(item.episode)}
           footnote={formatRelativeTime(item.at)}
           action={action}
           onPress={() => openEpisode(item.id)}
         />
       );
-    }
   }
 }

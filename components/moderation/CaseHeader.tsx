@@ -8,6 +8,7 @@ import RemoteImage from '@/components/ui/RemoteImage';
 import Touchable from '@/components/ui/Touchable';
 import { RADIUS } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
+import { formatEpisodeTitle } from '@/services/episode-title';
 import type { FeedItem } from '@/types/api';
 
 interface CaseHeaderProps {
@@ -37,7 +38,7 @@ export default function CaseHeader({ episode, reportCount }: CaseHeaderProps) {
           {episode.series.title}
         </AppText>
         <AppText variant="secondary" numberOfLines={2}>
-          {t('common.episodeNumber', { number: episode.number })} · {episode.title}
+          {formatEpisodeTitle(episode)}
         </AppText>
         <AppText variant="caption" color="textSecondary" numberOfLines={1}>
           {episode.series.owner.name}

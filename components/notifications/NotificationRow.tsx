@@ -7,6 +7,7 @@ import Card from '@/components/ui/Card';
 import Icon from '@/components/ui/Icon';
 import ListRow from '@/components/ui/ListRow';
 import { THUMBNAIL_SIZE } from '@/components/ui/Thumbnail';
+import { appendEpisodeTitle } from '@/services/episode-title';
 import { formatRelativeTime } from '@/services/format';
 import type { Notification } from '@/types/api';
 
@@ -50,7 +51,10 @@ export default function NotificationRow({ notification, onPress }: NotificationR
     <ListRow
       leading={<EpisodeThumbnail episode={episode} />}
       title={episode.series.title}
-      description={t('notifications.newEpisode', { number: episode.number, title: episode.title })}
+      description={appendEpisodeTitle(
+        t('notifications.newEpisode', { number: episode.number }),
+        episode,
+      )}
       {...rowProps}
     />
   );

@@ -4,6 +4,7 @@ import Icon from '@/components/ui/Icon';
 import ListRow from '@/components/ui/ListRow';
 import Thumbnail from '@/components/ui/Thumbnail';
 import { useEpisodeStatus } from '@/hooks/uploads/use-episode-status';
+import { formatShortEpisodeTitle } from '@/services/episode-title';
 import { formatTimecode } from '@/services/format';
 import type { Episode } from '@/types/api';
 
@@ -25,7 +26,7 @@ export default function StudioEpisodeRow({ episode }: StudioEpisodeRowProps) {
   return (
     <ListRow
       leading={<Thumbnail image={episode.poster} progressRatio={status.progressRatio} />}
-      title={`${episode.number} · ${episode.title}`}
+      title={formatShortEpisodeTitle(episode)}
       description={status.label}
       descriptionColor={status.color}
       footnote={getStatistics()}

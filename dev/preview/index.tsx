@@ -1,5 +1,6 @@
 import '@expo/metro-runtime';
 import './interrupted-playback';
+import './pointer-drag';
 import './preview.css';
 import { registerRootComponent } from 'expo';
 import { router } from 'expo-router';

@@ -1,7 +1,7 @@
 import debounce from 'lodash/debounce';
 import type { PagerScroller } from './pager-scroller';
+import { DRAG_THRESHOLD_PX } from './pointer-drag';
 
-const DRAG_THRESHOLD_PX = 10;
 const PAGE_CHANGE_THRESHOLD_PX = 48;
 /** One trackpad swipe emits wheel events at shorter intervals than this. */
 const WHEEL_DEBOUNCE_MS = 100;
@@ -21,20 +21,13 @@ function trackDrag(element: HTMLElement, scroller: PagerScroller, downEvent: Poi
     }
     const horizontalDistancePx = Math.abs(clientX - downEvent.clientX);
     if (Math.max(horizontalDistancePx, Math.abs(distancePx)) < DRAG_THRESHOLD_PX) return;
-    // A drag that starts on a button would end as its click.
-    window.addEventListener('click', (event) => event.stopPropagation(), options);
-    if (horizontalDistancePx > Math.abs(distancePx)) {
-      window.removeEventListener('pointermove', handleMove, options);
-      return;
-    }
+    if (horizontalDistancePx > Math.abs(distancePx)) return controller.abort();
     startPosition = scroller.position;
     scroller.startDrag();
   }
 
   function handleRelease(): void {
-    window.removeEventListener('pointermove', handleMove, options);
-    // The click event follows in the same task.
-    setTimeout(() => controller.abort());
+    controller.abort();
     if (startPosition === null) return;
     const roundInDragDirection = distancePx > 0 ? Math.ceil : Math.floor;
     const isPageChange = Math.abs(distancePx) >= PAGE_CHANGE_THRESHOLD_PX;

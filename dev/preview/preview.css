@@ -62,3 +62,8 @@ img {
   display: flex;
   height: 100%;
 }
+
+/* React Native for Web ignores `thumbColor` while a Switch is on. */
+div:has(+ input[role='switch']) {
+  background-color: white !important;
+}

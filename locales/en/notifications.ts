@@ -3,7 +3,7 @@ export default {
   unread: 'Unread',
   unreadCount: '{{count, compact}} unread',
   markAllRead: 'Mark all as read',
-  newEpisode: 'Episode {{number}} is out · {{title}}',
+  newEpisode: 'Episode {{number}} is out',
   invite: 'Invited you to join the production',
   emptyTitle: 'No notifications yet',
   emptyMessage: 'New episodes from the series and creators you follow will appear here.',

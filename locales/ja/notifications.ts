@@ -6,7 +6,7 @@ export default {
   unread: '未読',
   unreadCount: '未読{{count, compact}}件',
   markAllRead: 'すべて既読にする',
-  newEpisode: '第{{number}}話「{{title}}」が公開されました',
+  newEpisode: '第{{number}}話を公開',
   invite: 'プロダクションへの招待が届きました',
   emptyTitle: 'お知らせはまだありません',
   emptyMessage: 'フォロー中のシリーズやクリエイターの新着エピソードがここに届きます。',

@@ -37,6 +37,7 @@ await dependencies.jobQueue.startWorkers(dependencies, jobs);
 console.log(`API: ${config.PUBLIC_URL}`);
 printTestLogins();
 
-await seedDemo(dependencies).catch((error: unknown) =>
-  console.error('The demo seed failed. The next start continues it.', error),
+await seedDemo(dependencies).then(
+  () => console.log('The demo catalog is complete.'),
+  (error: unknown) => console.error('The demo seed failed. The next start continues it.', error),
 );

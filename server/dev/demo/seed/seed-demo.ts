@@ -55,5 +55,4 @@ export async function seedDemo(dependencies: Dependencies): Promise<void> {
   await expireRecentLikesJob.run(dependencies, {});
   await trainRerankerJob.run(dependencies, {});
   await db.execute(sql`create schema ${sql.identifier(MARKER_SCHEMA_NAME)}`);
-  console.log('The demo catalog is complete.');
 }

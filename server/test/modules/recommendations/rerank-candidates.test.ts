@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { register } from 'prom-client';
-import { expect, it } from 'vitest';
+import { expect, it, onTestFinished, vi } from 'vitest';
+import { rerankCandidates } from '../../../src/modules/recommendations/rerank-candidates.ts';
 import { createFakeReranker } from '../../fakes/fake-reranker.ts';
 import { getIds } from '../../support/catalog-queries.ts';
 import { createCatalog, createViewerWithWeights, getFeedIds } from '../../support/feeds.ts';
@@ -42,6 +43,19 @@ it.each(['timeout', 'fail'])('serves the scored order in the Reranker mode %s', 
 
   expect(reranker.calls).toHaveLength(1);
   expect(feedIds).toEqual(scoredIds);
+});
+
+it('waits 3 s for the Reranker', async () => {
+  dependencies.reranker = createFakeReranker('timeout');
+  const request = { viewerId: randomUUID(), tagWeights: {} };
+  const candidate = { id: randomUUID(), seriesId: randomUUID(), tags: [] };
+  vi.useFakeTimers({ now: 0, toFake: ['setTimeout', 'clearTimeout', 'Date'] });
+  onTestFinished(() => vi.useRealTimers());
+
+  const endTimeMs = rerankCandidates(dependencies, request, [candidate]).then(() => Date.now());
+  await vi.advanceTimersByTimeAsync(4000);
+
+  expect(await endTimeMs).toBe(3000);
 });
 
 it('serves the scored order when the answer is not a list', async () => {
