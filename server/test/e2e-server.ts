@@ -45,7 +45,10 @@ const controlServer = express()
     response.end();
   })
   .put('/moderators/:userId', async (request, response) => {
-    await dependencies.db.update(users).set({ isModerator: true }).where(eq(users.id, request.params.userId));
+    await dependencies.db
+      .update(users)
+      .set({ isModerator: true })
+      .where(eq(users.id, request.params.userId));
     response.end();
   })
   .listen(Number(CONTROL_PORT), '127.0.0.1');

@@ -15,8 +15,10 @@ function convertDatabaseError({ code, constraint }: pg.DatabaseError): HttpError
   if (code === SQLSTATE.diskFull) {
     return new HttpError('storage_full', 'The database has no free space');
   }
-  if (code === SQLSTATE.foreignKeyViolation && constraint?.endsWith('_users_id_fk')) {
-    return createAccountDeletedError();
+  if (code === SQLSTATE.foreignKeyViolation) {
+    return constraint?.endsWith('_users_id_fk')
+      ? createAccountDeletedError()
+      : new HttpError('not_found', 'An object that the request refers to was deleted during it');
   }
   switch (constraint) {
     case 'creator_profiles_name_unique':

@@ -11,9 +11,14 @@ export async function getBody(client, path) {
 }
 
 /** The items of every page of a list. */
-export async function getAllItems(client, path, cursor = '') {
-  const { items, nextCursor } = await getBody(client, `${path}?cursor=${cursor}`);
-  return nextCursor ? [...items, ...(await getAllItems(client, path, nextCursor))] : items;
+export async function getAllItems(client, path, query = {}) {
+  const { items, nextCursor } = (await client.get(path).query(query).expect(200)).body;
+  if (!nextCursor) return items;
+  return [...items, ...(await getAllItems(client, path, { ...query, cursor: nextCursor }))];
+}
+
+export async function getAllIds(client, path, query = {}) {
+  return getIds(await getAllItems(client, path, query));
 }
 
 export async function isObjectStored(key) {

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { blocks, follows, preferences, watchEvents } from '../../src/db/schema/index.ts';
 import { DAY_MS, getPastDate } from '../../src/time.ts';
+import { insertReaction } from './catalog-factories.ts';
 import { getIds } from './catalog-queries.ts';
 import {
   createCreator,
@@ -20,15 +21,11 @@ export async function createViewerWithWeights(tagWeights = { action: 1 }) {
 
 /** `target` is a creator, a production or a series. */
 export function insertFollow(viewer, target) {
-  return insertRow(follows, {
-    userId: viewer.id,
-    targetType: target.type ?? 'series',
-    targetId: target.id,
-  });
+  return insertReaction(follows, viewer, target.type ?? 'series', target);
 }
 
 export function insertBlock(viewer, target) {
-  return insertRow(blocks, { userId: viewer.id, targetType: target.type, targetId: target.id });
+  return insertReaction(blocks, viewer, target.type, target);
 }
 
 /** A completed watch by default. */

@@ -42,14 +42,6 @@ export async function updateEpisodeRow(episode, values) {
   await refreshSeriesTotals(dependencies.db, episode.seriesId);
 }
 
-/** Follows `nextCursor` to the last page. */
-export async function listAllIds(client, path, query = {}) {
-  const { body } = await client.get(path).query(query).expect(200);
-  const ids = body.items.map(({ id }) => id);
-  if (!body.nextCursor) return ids;
-  return [...ids, ...(await listAllIds(client, path, { ...query, cursor: body.nextCursor }))];
-}
-
 /** Awaits `runStep(index)` `count` times, and returns the results. */
 export async function repeatInSequence(count, runStep) {
   const results = new Array(count);

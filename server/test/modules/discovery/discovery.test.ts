@@ -1,18 +1,16 @@
 import { describe, expect, it } from 'vitest';
 import { getPastDate, HOUR_MS } from '../../../src/time.ts';
+import { getAllIds, getIds } from '../../support/catalog-queries.ts';
 import { createCreatorWithEpisode, createEpisode, createViewer } from '../../support/factories.ts';
 import { createClient } from '../../support/test-server.ts';
 import {
   repeatInSequence,
-  listAllIds,
   postTarget,
   postWatchEvent,
   updateEpisodeRow,
 } from '../../support/viewer-actions.ts';
 
 const EMPTY_DISCOVERY = { tags: [], trending: [], newReleases: [], continueWatching: null };
-
-const getIds = (rows) => rows.map(({ id }) => id);
 
 async function getDiscovery(client = createClient()) {
   return (await client.get('/discovery').expect(200)).body;
@@ -62,7 +60,7 @@ it.each(['/discovery/series?list=trending', '/discovery/series?list=new', '/disc
       publishSeries({ recentLikeCount: 50 - index, ageHours: index, tags: ['mecha'] }),
     );
 
-    expect(await listAllIds(createClient(), path)).toEqual(getIds(expectedSeries));
+    expect(await getAllIds(createClient(), path)).toEqual(getIds(expectedSeries));
   },
 );
 
@@ -70,10 +68,7 @@ it('lists only the series of a tag, in any letter width or case', async () => {
   const series = await publishSeries({ tags: ['sci/fi'] });
   await publishSeries({ tags: ['comedy'] });
 
-  const ids = await listAllIds(
-    createClient(),
-    `/discovery/tags/${encodeURIComponent('ＳＣＩ/Fi')}`,
-  );
+  const ids = await getAllIds(createClient(), `/discovery/tags/${encodeURIComponent('ＳＣＩ/Fi')}`);
 
   expect(ids).toEqual([series.id]);
 });

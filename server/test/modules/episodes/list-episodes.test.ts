@@ -31,7 +31,9 @@ describe('the public list', () => {
     const episodes = await createMany(101, (index) => createEpisode(series, { number: index + 1 }));
 
     const firstPage = await getBody(createClient(), publicPath);
-    const remainingItems = await getAllItems(createClient(), publicPath, firstPage.nextCursor);
+    const remainingItems = await getAllItems(createClient(), publicPath, {
+      cursor: firstPage.nextCursor,
+    });
 
     expect(getIds(firstPage.items)).toEqual(getIds(episodes.slice(0, 100)));
     expect(getIds(remainingItems)).toEqual([episodes[100].id]);

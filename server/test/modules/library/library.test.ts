@@ -1,5 +1,6 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { getPastDate, HOUR_MS } from '../../../src/time.ts';
+import { getAllIds } from '../../support/catalog-queries.ts';
 import {
   createCreator,
   createCreatorWithEpisode,
@@ -10,7 +11,6 @@ import {
 import {
   repeatInSequence,
   deleteTarget,
-  listAllIds,
   postTarget,
   postWatchEvent,
   updateEpisodeRow,
@@ -35,8 +35,8 @@ describe.each([
   it('lists an item for its user only', async () => {
     await addItem();
 
-    expect(await listAllIds(viewer.client, path)).toHaveLength(1);
-    expect(await listAllIds(creator.client, path)).toEqual([]);
+    expect(await getAllIds(viewer.client, path)).toHaveLength(1);
+    expect(await getAllIds(creator.client, path)).toEqual([]);
   });
 
   it.each([{ visibility: 'private' }, { moderationState: 'hidden' }])(
@@ -46,7 +46,7 @@ describe.each([
 
       await updateEpisodeRow(episode, values);
 
-      expect(await listAllIds(viewer.client, path)).toEqual([]);
+      expect(await getAllIds(viewer.client, path)).toEqual([]);
     },
   );
 });
@@ -69,7 +69,7 @@ it('pages through follows', async () => {
   const creators = await repeatInSequence(23, () => createCreator());
   for (const target of creators) await postTarget(viewer, '/follows', target);
 
-  const ids = await listAllIds(viewer.client, '/me/follows');
+  const ids = await getAllIds(viewer.client, '/me/follows');
 
   expect(ids).toEqual(creators.map(({ id }) => id).reverse());
 });
@@ -79,7 +79,7 @@ describe('liked', () => {
     await postTarget(viewer, '/likes', episode);
     await postTarget(viewer, '/likes', creator);
 
-    expect(await listAllIds(viewer.client, '/library?section=liked')).toEqual([episode.id]);
+    expect(await getAllIds(viewer.client, '/library?section=liked')).toEqual([episode.id]);
   });
 
   it('is empty after the like is removed', async () => {
@@ -87,12 +87,12 @@ describe('liked', () => {
 
     await deleteTarget(viewer, '/likes', episode);
 
-    expect(await listAllIds(viewer.client, '/library?section=liked')).toEqual([]);
+    expect(await getAllIds(viewer.client, '/library?section=liked')).toEqual([]);
   });
 });
 
 describe('history', () => {
-  const listHistory = (user) => listAllIds(user.client, '/library?section=history');
+  const listHistory = (user) => getAllIds(user.client, '/library?section=history');
 
   it('moves a rewatched episode to the top', async () => {
     const secondEpisode = await createEpisode(series);

@@ -1,18 +1,14 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { notifications } from '../../../src/db/schema/index.ts';
 import { getPastDate, HOUR_MS } from '../../../src/time.ts';
+import { getAllIds } from '../../support/catalog-queries.ts';
 import {
   createCreator,
   createCreatorWithEpisode,
   createProduction,
   insertRow,
 } from '../../support/factories.ts';
-import {
-  repeatInSequence,
-  listAllIds,
-  postTarget,
-  updateEpisodeRow,
-} from '../../support/viewer-actions.ts';
+import { repeatInSequence, postTarget, updateEpisodeRow } from '../../support/viewer-actions.ts';
 
 let recipient;
 
@@ -52,9 +48,7 @@ it('pages through notifications, newest first', async () => {
     createEpisodeNotification({ createdAt: getPastDate(index * HOUR_MS) }),
   );
 
-  expect(await listAllIds(recipient.client, '/notifications')).toEqual(
-    expected.map(({ id }) => id),
-  );
+  expect(await getAllIds(recipient.client, '/notifications')).toEqual(expected.map(({ id }) => id));
 });
 
 it('lists an invite with its production', async () => {

@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { getAllIds } from '../../support/catalog-queries.ts';
 import {
   createCreator,
   createCreatorWithEpisode,
@@ -8,7 +9,7 @@ import {
   createViewer,
 } from '../../support/factories.ts';
 import { createClient } from '../../support/test-server.ts';
-import { repeatInSequence, listAllIds, postTarget } from '../../support/viewer-actions.ts';
+import { repeatInSequence, postTarget } from '../../support/viewer-actions.ts';
 
 async function publishTitles(titles, values = {}) {
   const creator = await createCreator();
@@ -150,7 +151,7 @@ describe('paging', () => {
       ...(await publishEqualTitles('Afterglow', 1)),
     ];
 
-    expect(await listAllIds(createClient(), '/search', { q: 'night' })).toEqual(expectedIds);
+    expect(await getAllIds(createClient(), '/search', { q: 'night' })).toEqual(expectedIds);
   });
 
   it('neither repeats nor skips when matches and followers change between pages', async () => {
@@ -159,7 +160,7 @@ describe('paging', () => {
     await publishTitles(['Night']);
     await postTarget(await createViewer(), '/follows', { id: lastId }).expect(200);
 
-    const ids = await listAllIds(createClient(), '/search', { q: 'night', cursor: nextCursor });
+    const ids = await getAllIds(createClient(), '/search', { q: 'night', cursor: nextCursor });
 
     expect(ids).toEqual([lastId]);
   });

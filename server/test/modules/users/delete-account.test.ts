@@ -1,4 +1,3 @@
-import { readdir } from 'node:fs/promises';
 import sharp from 'sharp';
 import { expect, it } from 'vitest';
 import { credits, moderationDecisions } from '../../../src/db/schema/index.ts';
@@ -11,6 +10,7 @@ import {
 } from '../../support/factories.ts';
 import { createModerator, sendDecision, sendReport } from '../../support/moderation.ts';
 import { createClient, dependencies, runJobs } from '../../support/test-server.ts';
+import { listStoredFiles } from '../../support/uploads.ts';
 import { addViewerActivity } from '../../support/viewer-activity.ts';
 
 const deleteAccount = (user) => user.client.delete('/me').expect(204);
@@ -22,12 +22,6 @@ async function findTablesContaining(text) {
     [text],
   );
   return rows.map(({ tablename }) => tablename);
-}
-
-async function listMediaFiles() {
-  const options = { recursive: true, withFileTypes: true };
-  const entries = await readdir(dependencies.config.MEDIA_DIRECTORY, options);
-  return entries.filter((entry) => entry.isFile());
 }
 
 async function uploadImage({ client }) {
@@ -85,7 +79,7 @@ it("deletes the user's video, cover, avatar and unused images", async () => {
   await deleteAccount(creator);
   await runJobs();
 
-  expect(await listMediaFiles()).toEqual([]);
+  expect(await listStoredFiles()).toEqual([]);
 });
 
 it('subtracts the reactions of the user from the counts', async () => {
