@@ -5,6 +5,7 @@ import { getLanguage, i18n } from '@/locales';
 
 const DATE_LOCALES = { en: enUS, ja };
 const MINUTE_MS = 60_000;
+const NO_BREAK_SPACE = '\u00a0';
 
 /** "3,108", "12.4K", "1.2万". */
 export function formatCount(count: number): string {
@@ -45,11 +46,12 @@ export function formatRelativeTime(pastTimestamp: string): string {
 
 /** "Fri, Jan 15, 6:00 PM", in the device's time zone. */
 export function formatDateTime(timestamp: string | Date): string {
-  return new Date(timestamp).toLocaleString(getLanguage(), {
+  const text = new Date(timestamp).toLocaleString(getLanguage(), {
     weekday: 'short',
     month: 'short',
     day: 'numeric',
     hour: 'numeric',
     minute: '2-digit',
   });
+  return text.replace(/ (?=[AP]M$)/, NO_BREAK_SPACE);
 }

@@ -1,3 +1,4 @@
+import { notifyManager } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import type { ImagePickerAsset } from 'expo-image-picker';
 import {
@@ -65,6 +66,12 @@ function reportUploadError(error: unknown): void {
   showToast(describeUploadError(error), 'error');
 }
 
+/** Components receive refetched data in a later task than the one in which the refetch resolves. */
+async function refreshScreens(): Promise<void> {
+  await queryClient.invalidateQueries();
+  await new Promise<void>((resolve) => notifyManager.schedule(resolve));
+}
+
 async function runUpload(
   modules: UploadModules,
   upload: Upload,
@@ -74,7 +81,7 @@ async function runUpload(
   await transferWithRetries(modules.fileAccess, upload.localId, signal).catch(reportUploadError);
 
   // Refetching comes first: without its upload, a stale `uploading` episode shows as abandoned.
-  if (!signal.aborted) await queryClient.invalidateQueries();
+  if (!signal.aborted) await refreshScreens();
   if (!signal.aborted) removeUpload(upload.episodeId);
   if (!findUpload(upload.localId)) await deleteUploadFiles(modules.fileAccess, upload);
 }

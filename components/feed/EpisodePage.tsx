@@ -70,7 +70,7 @@ function EpisodePage({
         onScrollBy={(pageCount) => onScrollToPage(index + pageCount)}
         onOpenEpisode={onOpenEpisode}
       />
-      <PlaybackIndicator playback={playback} />
+      {isConnected && <PlaybackIndicator playback={playback} />}
       <Scrubber playback={playback}>
         <EpisodeOverlay
           item={item}

@@ -36,12 +36,12 @@ export default function ProfileOverview({ profile }: ProfileOverviewProps) {
       <View style={[styles.margins, styles.summary]}>
         <View style={styles.identity}>
           <Avatar profile={profile} size={PROFILE_AVATAR_SIZE} />
-          <AppText variant="title" role="heading" align="center">
+          <AppText variant="title" role="heading" align="center" style={styles.text}>
             {profile.name}
           </AppText>
           <Badge label={t(`common.profileTypes.${profile.type}`)} />
           {profile.bio !== '' && (
-            <AppText variant="secondary" color="textSecondary" align="center">
+            <AppText variant="secondary" color="textSecondary" align="center" style={styles.text}>
               {profile.bio}
             </AppText>
           )}
@@ -63,5 +63,6 @@ const styles = StyleSheet.create({
   margins: { paddingHorizontal: SCREEN_MARGIN },
   summary: { gap: 12 },
   identity: { alignItems: 'center', gap: 8 },
+  text: { alignSelf: 'stretch' },
   statistics: { padding: 10 },
 });

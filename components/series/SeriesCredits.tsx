@@ -15,7 +15,7 @@ interface SeriesCreditsProps {
 function renderCredit({ id, creator, freeName }: Credit) {
   if (creator) return <ProfileLink key={id} profile={creator} />;
   return (
-    <AppText key={id} variant="secondaryStrong">
+    <AppText key={id} variant="secondaryStrong" style={styles.freeName}>
       {freeName}
     </AppText>
   );
@@ -48,5 +48,6 @@ export default function SeriesCredits({ series }: SeriesCreditsProps) {
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: 12, paddingTop: 10, paddingBottom: 2 },
+  freeName: { maxWidth: 260 },
   names: { flexDirection: 'row', alignItems: 'center', gap: 20, minHeight: MIN_TOUCH_SIZE },
 });

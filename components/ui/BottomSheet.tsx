@@ -61,6 +61,8 @@ export default function BottomSheet({
   const sheetStyle = {
     height: heightRatio && heightRatio * frame.height,
     backgroundColor: colors.background,
+    // In the black theme, only this line separates the sheet from the backdrop.
+    boxShadow: `0 -1px 0 ${colors.surfaceRaised}`,
     paddingBottom: heightRatio ? 0 : insets.bottom + SCREEN_MARGIN,
   };
 

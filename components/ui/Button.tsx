@@ -62,6 +62,7 @@ const styles = StyleSheet.create({
     gap: 8,
     minHeight: CONTROL_HEIGHT,
     paddingHorizontal: 16,
+    paddingVertical: 6,
     borderRadius: RADIUS.button,
   },
   label: { flexShrink: 1 },

@@ -28,7 +28,7 @@ export default function SearchField({ onChangeText, ...inputProps }: SearchField
         autoCapitalize="none"
         autoCorrect={false}
         onChangeText={(text) => onChangeText(truncateQuery(text))}
-        style={styles.input}
+        style={inputProps.value === '' ? styles.emptyInput : styles.input}
         {...inputProps}
       />
       <View style={styles.icon}>
@@ -49,6 +49,7 @@ export default function SearchField({ onChangeText, ...inputProps }: SearchField
 
 const styles = StyleSheet.create({
   container: { justifyContent: 'center' },
+  emptyInput: { paddingLeft: MIN_TOUCH_SIZE },
   input: { paddingHorizontal: MIN_TOUCH_SIZE },
   icon: { position: 'absolute', left: 12, pointerEvents: 'none' },
   clearButton: { position: 'absolute', right: 2 },

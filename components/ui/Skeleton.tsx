@@ -7,6 +7,7 @@ import Animated, {
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
+import { ThemeContext, useTheme } from '@/hooks/use-theme';
 
 const PULSE_DURATION_MS = 800;
 
@@ -18,6 +19,9 @@ interface SkeletonProps {
 
 export default function Skeleton({ children, style }: SkeletonProps) {
   const { t } = useTranslation();
+  const theme = useTheme();
+  // At half opacity, a Card's own color is barely distinct from the background.
+  const cardTheme = { ...theme, colors: { ...theme.colors, surface: theme.colors.surfaceRaised } };
   const opacity = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
@@ -32,7 +36,7 @@ export default function Skeleton({ children, style }: SkeletonProps) {
       aria-label={t('common.states.loading')}
       style={[style, pulseStyle]}
     >
-      {children}
+      <ThemeContext value={cardTheme}>{children}</ThemeContext>
     </Animated.View>
   );
 }

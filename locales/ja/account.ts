@@ -18,7 +18,7 @@ export default {
   },
   activity: {
     title: 'アクティビティ',
-    notifications: '通知',
+    notifications: 'お知らせ',
     notificationsDescription: '新着エピソードと招待',
     following: 'フォロー中',
     followingDescription: 'シリーズや制作者',

@@ -9,7 +9,6 @@ import { renderApp, storeSession } from '@/test/support/render-app';
 import { MEGABYTE, waitUntilUploadEnds } from '@/test/uploads/support';
 import { getButton, getRequestBodies, pressButton } from './support';
 
-jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('expo-image-picker', () => ({
   ...jest.requireActual('expo-image-picker'),
   launchImageLibraryAsync: jest.fn(),
@@ -209,6 +208,14 @@ describe('during the upload', () => {
     await waitUntilUploadEnds();
     expect(server.receivedBytes.length).toBe(MEGABYTE / 4);
   });
+});
+
+it('keeps showing the file name during processing', async () => {
+  await pressButton(user, 'Choose video');
+
+  await screen.findByText('Uploaded');
+
+  expect(screen.getByText('whale.mov')).toBeVisible();
 });
 
 it('enables Publish when processing ends', async () => {

@@ -8,8 +8,6 @@ import { swipeToPage } from './support/gestures';
 import { playToEnd, playVideo, scrubTo } from './support/player';
 import { renderFeed } from './support/render-feed';
 
-jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
-
 const item = createFeedItem();
 
 /** Unless a test gives recordWatchEvent a responder, every event stays in the queue. */

@@ -13,6 +13,7 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('react-native-pager-view', () => jest.requireActual('./fake-pager-view'));
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('expo-video', () => jest.requireActual('./fake-expo-video'));
 
 // expo-linking reads the URL scheme from the configuration that a build embeds.

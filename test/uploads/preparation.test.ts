@@ -10,8 +10,6 @@ import {
 } from '@/test/support/fake-video-tools';
 import { enqueueVideo, MEGABYTE, waitUntilUploadEnds } from './support';
 
-jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
-
 const HIGH_BITRATE_VIDEO = { sizeBytes: 11 * MEGABYTE, durationSec: 5 };
 const { compressVideo, createThumbnail } = fakeVideoTools;
 let server;

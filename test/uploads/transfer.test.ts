@@ -14,8 +14,6 @@ import { fakeNativeModules } from '@/test/support/fake-native-modules';
 import { writeTemporaryFile } from '@/test/support/fake-video-tools';
 import { enqueueVideo, MEGABYTE, waitForRequestCount, waitUntilUploadEnds } from './support';
 
-jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
-
 const showToast = jest.spyOn(Toast, 'show');
 let server;
 let stopService;
