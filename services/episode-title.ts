@@ -4,7 +4,7 @@ import type { Episode } from '@/types/api';
 type TitledEpisode = Pick<Episode, 'number' | 'title'>;
 
 /** The default title is "Episode 3", in the language of the creator who saved it. */
-export function hasDefaultTitle({ number, title }: TitledEpisode): boolean {
+function hasDefaultTitle({ number, title }: TitledEpisode): boolean {
   return LANGUAGES.some((lng) => title === i18n.t('common.episodeNumber', { number, lng }));
 }
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { controlApi, createUserApi, publicApi } from './api';
 
-export async function readSignInCode(email) {
+async function readSignInCode(email) {
   const mails = await controlApi.get('/mails');
   return mails.findLast((mail) => mail.to === email).text.match(/\d{6}/)[0];
 }
