@@ -6,12 +6,14 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Chip from '@/components/ui/Chip';
 import { MIN_TOUCH_SIZE, SCREEN_MARGIN } from '@/constants/theme';
+import { useSeriesEpisodes } from '@/hooks/use-catalog-queries';
 import { useTheme } from '@/hooks/use-theme';
 import type { Episode } from '@/types/api';
 
 const CHIP_MARGIN = 4;
 
 interface EpisodeChipBarProps {
+  seriesId: string;
   episodes: Episode[];
   currentIndex: number;
   onSelectIndex: (index: number) => void;
@@ -19,6 +21,7 @@ interface EpisodeChipBarProps {
 }
 
 export default function EpisodeChipBar({
+  seriesId,
   episodes,
   currentIndex,
   onSelectIndex,
@@ -30,6 +33,12 @@ export default function EpisodeChipBar({
   const isMotionReduced = useReducedMotion();
   const listRef = useRef<FlashListRef<Episode>>(null);
   const [isListLoaded, setIsListLoaded] = useState(false);
+
+  // The feed never refetches `episodes`, so they lack the progress made since it opened.
+  const refetchedEpisodes = useSeriesEpisodes(seriesId).data ?? [];
+  const completedIds = [...episodes, ...refetchedEpisodes]
+    .filter(({ progress }) => progress?.isCompleted)
+    .map(({ id }) => id);
 
   useEffect(() => {
     if (!isListLoaded) return;
@@ -49,12 +58,15 @@ export default function EpisodeChipBar({
           data={episodes}
           extraData={currentIndex}
           keyExtractor={(episode) => episode.id}
-          renderItem={({ item: { number, progress }, index }) => (
+          renderItem={({ item: { id, number }, index }) => (
             <Chip
               role="tab"
               aria-selected={index === currentIndex}
               label={t('feed.episodeShort', { number })}
-              trailingIcon={progress?.isCompleted ? 'check' : undefined}
+              accessibilityHint={
+                completedIds.includes(id) ? t('common.episodeRow.watched') : undefined
+              }
+              trailingIcon={completedIds.includes(id) ? 'check' : undefined}
               fill={index === currentIndex ? 'accent' : 'surfaceRaised'}
               onPress={() => onSelectIndex(index)}
               style={styles.chip}

@@ -29,6 +29,7 @@ export default function SeriesFeedPager({ feed, lastPage }: SeriesFeedPagerProps
     <>
       <EpisodePager mode="series" pager={pager} lastPage={lastPage} onOpenEpisode={showEpisode} />
       <EpisodeChipBar
+        seriesId={feed.seriesId}
         episodes={items}
         currentIndex={currentIndex}
         onSelectIndex={jumpToPage}

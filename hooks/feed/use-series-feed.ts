@@ -26,5 +26,5 @@ export function useSeriesFeed(initialEpisode: Episode) {
   const initialIndex = query.data?.findIndex(({ id }) => id === initialEpisode.id) ?? -1;
   useFetchAhead(query, initialIndex < 0 ? 0 : Infinity);
 
-  return { query, loadNextPage, items, initialIndex };
+  return { seriesId: initialEpisode.seriesId, query, loadNextPage, items, initialIndex };
 }

@@ -1,9 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { queryClient } from '@/services/query-client';
 import { createFeedItem, createPage, createSeriesSummary } from '@/test/support/factories';
 import { createErrorResponse, fakeApi } from '@/test/support/fake-api';
 import { fakeVideo } from '@/test/support/fake-expo-video';
-import { renderApp } from '@/test/support/render-app';
+import { renderApp, storeSession } from '@/test/support/render-app';
 import { getPagerSelection, performGesture, swipeToPage } from './support/gestures';
 import { getPlayer, getPlayingUrls, playToEnd, playVideo } from './support/player';
 import { renderFeed, renderPlayer, serveSeries } from './support/render-feed';
@@ -136,6 +137,20 @@ describe('at the end of an episode', () => {
     playToEnd(episodes[0]);
 
     expect(getPagerSelection()).toEqual({ index: 1, isAnimated: false });
+  });
+
+  it('marks its chip as watched', async () => {
+    const episodes = serveSeries(2);
+    storeSession();
+    fakeApi.respondTo('recordWatchEvent', () => {
+      episodes[0].progress = { positionSec: 60, isCompleted: true };
+    });
+    await renderPlayer(`/episodes/${episodes[0].id}`);
+    await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+
+    playToEnd(episodes[0]);
+
+    expect(await screen.findByHintText('Watched')).toHaveTextContent(/Ep 1/);
   });
 
   it('restarts that episode after a swipe back', async () => {
