@@ -18,7 +18,11 @@ async function openSignedInPage({ browser, previewUrl, readServerOutput }: Demo,
 
 async function captureScreen(page: Page, expectedText: string): Promise<Buffer> {
   await page.getByText(expectedText).filter({ visible: true }).first().waitFor();
-  await page.waitForFunction(() => Array.from(document.images).every((image) => image.complete));
+  await page.waitForFunction(() => {
+    const images = Array.from(document.images);
+    for (const image of images) image.loading = 'eager';
+    return images.every((image) => image.complete);
+  });
   return page.screenshot({ animations: 'disabled' });
 }
 
