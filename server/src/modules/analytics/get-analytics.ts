@@ -1,7 +1,6 @@
-import { and, count, countDistinct, eq, gte, sql, type SQL } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/client.ts';
-import { getOnlyRow } from '../../db/queries.ts';
-import { episodes, follows, watchEvents } from '../../db/schema/index.ts';
+import { executePrepared, getOnlyRow } from '../../db/queries.ts';
 import { getEditableSeries } from '../series/series-access.ts';
 import { listEpisodeAnalytics } from './list-episode-analytics.ts';
 import { getRecentPeriod, selectLocalDate, type Period } from './periods.ts';
@@ -15,48 +14,50 @@ interface Scope {
   followTargetIds: SQL;
 }
 
+interface Activity {
+  viewDays: { date: string; viewCount: number; completedCount: number }[];
+  releaseDates: string[];
+  newFollowerCount: number;
+}
+
+async function loadActivity(db: Database, period: Period, scope: Scope): Promise<Activity> {
+  const query = sql`
+    with public_episodes as (
+      select id, published_at from episodes where series_id in (${scope.seriesIds}) and is_public),
+    view_days as (
+      select ${selectLocalDate(sql`at`, period)} as date, count(*) as "viewCount",
+        count(*) filter (where completed) as "completedCount"
+      from watch_events
+      where episode_id in (select id from public_episodes) and viewed and at >= ${period.startsAt}
+      group by date)
+    select
+      array(select to_json(view_days) from view_days) as "viewDays",
+      array(
+        select ${selectLocalDate(sql`published_at`, period)} from public_episodes
+        where published_at >= ${period.startsAt}) as "releaseDates",
+      (select count(distinct user_id)::int from follows
+        where target_id in (${scope.followTargetIds}) and created_at >= ${period.startsAt}
+      ) as "newFollowerCount"`;
+  const { rows } = await executePrepared<Activity>(db, query);
+  return getOnlyRow(rows);
+}
+
 async function summarizePeriod(
   db: Database,
   period: Period,
   scope: Scope,
 ): Promise<StudioAnalytics> {
-  const isInScope = sql`${episodes.seriesId} in (${scope.seriesIds}) and ${episodes.isPublic}`;
-  const [viewDays, releaseDays, followers] = await Promise.all([
-    db
-      .select({
-        date: selectLocalDate(watchEvents.at, period),
-        viewCount: count(),
-        completedCount: sql<number>`count(*) filter (where ${watchEvents.completed})::int`,
-      })
-      .from(watchEvents)
-      .innerJoin(episodes, eq(episodes.id, watchEvents.episodeId))
-      .where(and(isInScope, watchEvents.viewed, gte(watchEvents.at, period.startsAt)))
-      .groupBy(({ date }) => date),
-    db
-      .selectDistinct({ date: selectLocalDate(episodes.publishedAt, period) })
-      .from(episodes)
-      .where(and(isInScope, gte(episodes.publishedAt, period.startsAt))),
-    db
-      .select({ userCount: countDistinct(follows.userId) })
-      .from(follows)
-      .where(
-        and(
-          sql`${follows.targetId} in (${scope.followTargetIds})`,
-          gte(follows.createdAt, period.startsAt),
-        ),
-      ),
-  ]);
-
+  const { viewDays, releaseDates, newFollowerCount } = await loadActivity(db, period, scope);
   const viewCount = viewDays.reduce((sum, day) => sum + day.viewCount, 0);
   const completedCount = viewDays.reduce((sum, day) => sum + day.completedCount, 0);
   return {
     viewCount,
     completionRate: viewCount === 0 ? null : completedCount / viewCount,
-    newFollowerCount: getOnlyRow(followers).userCount,
+    newFollowerCount,
     days: period.dates.map((date) => ({
       date,
       viewCount: viewDays.find((day) => day.date === date)?.viewCount ?? 0,
-      hasRelease: releaseDays.some((day) => day.date === date),
+      hasRelease: releaseDates.includes(date),
     })),
   };
 }

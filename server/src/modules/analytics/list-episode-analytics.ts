@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import type { Database } from '../../db/client.ts';
+import { executePrepared } from '../../db/queries.ts';
 import type { Period } from './periods.ts';
 import type { EpisodeAnalytics } from './schemas.ts';
 
@@ -8,7 +9,7 @@ export async function listEpisodeAnalytics(
   seriesId: string,
   { startsAt }: Period,
 ): Promise<EpisodeAnalytics[]> {
-  const { rows } = await db.execute<EpisodeAnalytics>(sql`
+  const query = sql`
     select id, number, title, totals.*,
       (select count(*)::int from likes where target_id = id and created_at >= ${startsAt}) as "likeCount"
     from (
@@ -29,6 +30,7 @@ export async function listEpisodeAnalytics(
         where episode_id in (episode.id, next_id) and viewed and at >= ${startsAt}
         group by user_id) viewers
       where view_count > 0) totals
-    order by number`);
+    order by number`;
+  const { rows } = await executePrepared<EpisodeAnalytics>(db, query);
   return rows;
 }

@@ -41,9 +41,9 @@ export async function getRecentPeriod(
   }
 }
 
-/** The column `date`: the day of a `timestamp` within the period, in the format of `dates`. */
+/** The day of a `timestamp` within the period, in the format of `dates`. */
 export function selectLocalDate(timestamp: SQLWrapper, { dates, dayStarts }: Period) {
   // AT TIME ZONE would look up the zone by name for each row.
   const dayNumber = sql`width_bucket(${timestamp}, ${sql.param(dayStarts)}::timestamptz[])`;
-  return sql<string>`(${sql.param(dates)}::date[])[${dayNumber}]`.as('date');
+  return sql<string>`(${sql.param(dates)}::text[])[${dayNumber}]`;
 }

@@ -24,7 +24,10 @@ export async function getWatchTime(
       .from(watchEvents)
       .where(eq(watchEvents.userId, userId)),
     db
-      .select({ date: selectLocalDate(watchEvents.at, period), watchedSec: watchedSecSum })
+      .select({
+        date: selectLocalDate(watchEvents.at, period).as('date'),
+        watchedSec: watchedSecSum,
+      })
       .from(watchEvents)
       .where(and(eq(watchEvents.userId, userId), gte(watchEvents.at, period.startsAt)))
       .groupBy(({ date }) => date),
