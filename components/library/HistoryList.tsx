@@ -8,11 +8,11 @@ import LibraryList from './LibraryList';
 export default function HistoryList() {
   const { t } = useTranslation();
   const list = useHistoryList();
-  const confirmClearHistory = useClearHistory();
+  const requestHistoryDeletion = useClearHistory();
   const header = (
     <SectionHeader
       title={t('library.history.heading')}
-      action={{ label: t('library.history.clear'), onPress: confirmClearHistory }}
+      action={{ label: t('library.history.clear'), onPress: requestHistoryDeletion }}
       style={styles.header}
     />
   );

@@ -48,6 +48,6 @@ export default function SeriesCredits({ series }: SeriesCreditsProps) {
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: 12, paddingTop: 10, paddingBottom: 2 },
-  freeName: { maxWidth: 260 },
+  freeName: { maxWidth: 260, paddingVertical: 6 },
   names: { flexDirection: 'row', alignItems: 'center', gap: 20, minHeight: MIN_TOUCH_SIZE },
 });
